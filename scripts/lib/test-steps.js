@@ -1,0 +1,51 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { ensureBrowser } from "./browser.js";
+import { filesUnder } from "./files.js";
+import { APP, ROOT, runExpo, runNode, runTool } from "./process.js";
+import { ensureWebBuild } from "./web-build.js";
+
+const testFilesIn = (...folders) =>
+  folders
+    .flatMap((folder) => filesUnder(path.join(ROOT, folder)))
+    .filter((file) => file.endsWith(".test.js"));
+
+async function lint() {
+  await runTool("eslint", ["--max-warnings", "0", "."]);
+  await runTool("prettier", ["--check", "--cache", "."]);
+}
+
+function unit() {
+  const files = testFilesIn("domain", "replica", "server", "testing");
+  return runNode(["--test", "--test-reporter", "spec", ...files]);
+}
+
+function jest() {
+  return runTool("jest", [], { cwd: APP });
+}
+
+async function native() {
+  const folder = await mkdtemp(path.join(tmpdir(), "fieldplan-export-"));
+  try {
+    // Hermes's compiler has no build for Linux on Arm, and bundling alone finds a web-only import.
+    await runExpo(["export", "-p", "ios", "-p", "android", "--no-bytecode", "--output-dir", folder]);
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}
+
+async function e2e() {
+  await ensureBrowser();
+  await ensureWebBuild();
+  await runTool("@playwright/test", ["test"]);
+}
+
+/** What `npm test` runs, quickest first. */
+export const STEPS = [
+  { name: "lint", title: "ESLint and Prettier", run: lint },
+  { name: "unit", title: "Rules, replica and server", run: unit },
+  { name: "jest", title: "Screens, as iOS and as Android", run: jest },
+  { name: "native", title: "iOS and Android bundles", run: native },
+  { name: "e2e", title: "The whole product in a browser", run: e2e },
+];
