@@ -1,0 +1,15 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import { Inter_800ExtraBold } from "@expo-google-fonts/inter/800ExtraBold";
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { useFonts } from "expo-font";
+import { Platform } from "react-native";
+
+const FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold, ...Ionicons.font };
+
+/** Whether text may be drawn. A phone never re-measures text when a font arrives; a browser does. */
+export default function useAppFonts() {
+  const [loaded, error] = useFonts(FILES);
+  return Platform.OS === "web" || loaded || error != null;
+}

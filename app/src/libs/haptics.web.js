@@ -1,0 +1,3 @@
+const nothing = () => {};
+
+export default { success: nothing, error: nothing, impact: nothing, selection: nothing };
