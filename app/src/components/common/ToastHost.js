@@ -6,6 +6,7 @@ import toneIcons from "../../assets/theme/toneIcons";
 import AppText from "./AppText";
 import Avatar from "./Avatar";
 import Button from "./Button";
+import ToastLayer from "./ToastLayer";
 import Touchable from "./Touchable";
 
 const HEADER_HEIGHT = 62;
@@ -55,7 +56,11 @@ function ToastRegion({ children }) {
 /** Toasts drop in beneath the header, which leaves Back and the screen's actions free. */
 export default function ToastHost() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={LAYOUTS} type="card" topOffset={top + HEADER_HEIGHT} />;
+  return (
+    <ToastLayer>
+      <Toast config={LAYOUTS} type="card" topOffset={top + HEADER_HEIGHT} />
+    </ToastLayer>
+  );
 }
 
 const useStyles = themedStyles(({ colors, radius, shadows, space }) => ({

@@ -1,0 +1,11 @@
+import Field from "./Field";
+import TimeInput from "./TimeInput";
+
+/** `value` is a wall-clock time as "HH:mm". */
+export default function TimeField({ hint, style, ...input }) {
+  return (
+    <Field label={input.label} error={input.error} hint={hint} style={style}>
+      <TimeInput {...input} />
+    </Field>
+  );
+}
