@@ -28,7 +28,7 @@ module.exports = {
         image: `${IMAGES}/splash.png`,
         imageWidth: 160,
         backgroundColor: "#F5F7FB",
-        dark: { backgroundColor: "#0F1115" },
+        dark: { backgroundColor: "#0E1117" },
       },
     ],
   ],

@@ -26,7 +26,7 @@
       }
       @media (prefers-color-scheme: dark) {
         body {
-          background: #0f1115;
+          background: #0e1117;
         }
       }
     </style>

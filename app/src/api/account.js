@@ -1,0 +1,2 @@
+export const changePassword = (replica, { current, next }) =>
+  replica.request({ method: "POST", url: "/auth/password", data: { current, next } });
