@@ -1,4 +1,5 @@
 import "intl-pluralrules";
+import { PROBLEM_TEXTS } from "@fieldplan/domain";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 import account from "./en/account.json";
@@ -26,6 +27,7 @@ const en = {
   hours,
   messages,
   planning,
+  problems: PROBLEM_TEXTS,
   schedule,
   settings,
   sync,

@@ -5,8 +5,8 @@ import { fonts, type } from "./typography";
 const withEventTones = (tones) => ({
   ...tones,
   appointment: tones.info,
-  report: tones.violet,
-  reservation: tones.teal,
+  mission_report: tones.violet,
+  booking: tones.teal,
   leave: tones.pink,
   hours: tones.indigo,
 });

@@ -34,9 +34,10 @@ export default function BrowserControl({ tag, label, error, disabled, trailing, 
   );
 }
 
-const useStyles = themedStyles(({ radius }) => ({
+const useStyles = themedStyles(({ radius, scheme }) => ({
   element: {
     width: 0,
+    colorScheme: scheme,
     borderWidth: 0,
     borderRadius: radius.control,
     backgroundColor: "inherit",

@@ -2,6 +2,7 @@ import { NavigationContext } from "@react-navigation/native";
 import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { size } from "../../assets/theme/metrics";
 import themedStyles from "../../assets/theme/themedStyles";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
@@ -13,13 +14,16 @@ export default function Header({ title, subtitle, back, left, actions = [], righ
   const styles = useStyles();
   const edges = useScreenEdges();
   const navigation = useContext(NavigationContext);
+  const buttons = actions.filter(Boolean);
+  // Sides that start from the same width keep the title centred.
+  const side = { minWidth: size.touch * Math.min(2, Math.max(buttons.length, back ? 1 : 0)) };
   const goBack = typeof back === "function" ? back : () => navigation.goBack();
   return (
     <View
       style={[styles.header, { paddingTop: edges.top, paddingLeft: edges.left, paddingRight: edges.right }]}
     >
       <View style={styles.row}>
-        <View style={styles.slot}>
+        <View style={[styles.slot, side]}>
           {back ? <IconButton icon="chevron-back" size={24} label={t("back")} onPress={goBack} /> : null}
           {left}
         </View>
@@ -33,9 +37,9 @@ export default function Header({ title, subtitle, back, left, actions = [], righ
             </AppText>
           ) : null}
         </View>
-        <View style={[styles.slot, styles.end]}>
+        <View style={[styles.slot, side, styles.end]}>
           {right}
-          {actions.filter(Boolean).map((action) => (
+          {buttons.map((action) => (
             <IconButton key={action.label} {...action} />
           ))}
         </View>
@@ -47,7 +51,6 @@ export default function Header({ title, subtitle, back, left, actions = [], righ
 const useStyles = themedStyles(({ colors, space }) => ({
   header: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.border },
   row: { minHeight: 56, flexDirection: "row", alignItems: "center", paddingHorizontal: 6 },
-  // Both slots grow alike, which centres the title until it needs their room.
   slot: { flexGrow: 1, flexShrink: 0, flexDirection: "row", alignItems: "center" },
   end: { justifyContent: "flex-end" },
   titles: { flexShrink: 1, paddingHorizontal: space.xs },

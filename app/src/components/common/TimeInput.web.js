@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import BrowserControl from "./BrowserControl";
 
 export default function TimeInput({ value, onChange, ...rest }) {
@@ -15,7 +16,11 @@ export default function TimeInput({ value, onChange, ...rest }) {
       value={halfTyped ? "" : (value ?? "")}
       onChange={change}
       onBlur={() => setHalfTyped(false)}
+      style={styles.time}
       {...rest}
     />
   );
 }
+
+// Some browsers add "AM" or "PM" and a clock, which must fit in half a phone's width.
+const styles = StyleSheet.create({ time: { fontSize: 15, paddingLeft: 10, paddingRight: 2 } });
