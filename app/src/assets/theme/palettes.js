@@ -5,7 +5,7 @@ export const light = {
     page: "#F5F7FB",
     card: "#FFFFFF",
     raised: "#FFFFFF",
-    track: "#EBEEF3",
+    track: "#EDF0F5",
     border: "#E5E7EB",
     controlBorder: "#C4CAD4",
     text: "#111827",

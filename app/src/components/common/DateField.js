@@ -1,6 +1,6 @@
+import { formatDay } from "@fieldplan/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { formatDayKey } from "../../helpers/monthGrid";
 import Field from "./Field";
 import FieldButton from "./FieldButton";
 import MonthPicker from "./MonthPicker";
@@ -29,7 +29,7 @@ export default function DateField({
     <Field label={label} error={error} hint={hint} style={style}>
       <FieldButton
         label={label}
-        text={value && formatDayKey(value, t("calendar.dayFormat"))}
+        text={value && formatDay(value, t("calendar.dayFormat"))}
         placeholder={placeholder}
         icon="calendar-outline"
         error={error}

@@ -23,9 +23,11 @@ export default function Header({ title, subtitle, back, left, actions = [], righ
       style={[styles.header, { paddingTop: edges.top, paddingLeft: edges.left, paddingRight: edges.right }]}
     >
       <View style={styles.row}>
-        <View style={[styles.slot, side]}>
-          {back ? <IconButton icon="chevron-back" size={24} label={t("back")} onPress={goBack} /> : null}
-          {left}
+        <View style={styles.slot}>
+          <View style={[styles.controls, side]}>
+            {back ? <IconButton icon="chevron-back" size={24} label={t("back")} onPress={goBack} /> : null}
+            {left}
+          </View>
         </View>
         <View style={styles.titles}>
           <AppText role="heading" variant="header" tone="accent" align="center" numberOfLines={1}>
@@ -37,11 +39,13 @@ export default function Header({ title, subtitle, back, left, actions = [], righ
             </AppText>
           ) : null}
         </View>
-        <View style={[styles.slot, side, styles.end]}>
-          {right}
-          {buttons.map((action) => (
-            <IconButton key={action.label} {...action} />
-          ))}
+        <View style={styles.slot}>
+          <View style={[styles.controls, side, styles.end]}>
+            {right}
+            {buttons.map((action) => (
+              <IconButton key={action.label} {...action} />
+            ))}
+          </View>
         </View>
       </View>
     </View>
@@ -51,7 +55,8 @@ export default function Header({ title, subtitle, back, left, actions = [], righ
 const useStyles = themedStyles(({ colors, space }) => ({
   header: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.border },
   row: { minHeight: 56, flexDirection: "row", alignItems: "center", paddingHorizontal: 6 },
-  slot: { flexGrow: 1, flexShrink: 0, flexDirection: "row", alignItems: "center" },
+  slot: { flexGrow: 1, flexShrink: 0 },
+  controls: { flexDirection: "row", alignItems: "center" },
   end: { justifyContent: "flex-end" },
   titles: { flexShrink: 1, paddingHorizontal: space.xs },
 }));

@@ -1,8 +1,10 @@
+import { dayOf, formatDay } from "@fieldplan/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import themedStyles from "../../assets/theme/themedStyles";
-import { deviceToday, formatDayKey, monthOf, shiftMonth, weeksOf } from "../../helpers/monthGrid";
+import { monthOf, shiftMonth, weeksOf } from "../../helpers/monthGrid";
+import useViewer from "../../hooks/store/useViewer";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 import Touchable from "./Touchable";
@@ -11,8 +13,7 @@ import Touchable from "./Touchable";
 export default function MonthPicker({
   value,
   onChange,
-  today = deviceToday(),
-  weekStart = 1,
+
   marked,
   min,
   max,
@@ -20,8 +21,10 @@ export default function MonthPicker({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { company, zone } = useViewer();
+  const [today] = useState(() => dayOf(Date.now(), zone));
   const [month, setMonth] = useState(monthOf(value || today));
-  const weeks = weeksOf(month, weekStart);
+  const weeks = weeksOf(month, company.weekStart);
   const dotted = new Set(marked);
   const page = (by) => () => {
     const next = shiftMonth(month, by);
@@ -36,7 +39,7 @@ export default function MonthPicker({
     return (
       <Touchable
         key={day}
-        label={formatDayKey(day, t("calendar.spokenDayFormat"))}
+        label={formatDay(day, t("calendar.spokenDayFormat"))}
         aria-current={day === today ? "date" : undefined}
         aria-pressed={selected}
         accessibilityState={{ selected }}
@@ -50,7 +53,7 @@ export default function MonthPicker({
             weight={monthOf(day) === month ? "semibold" : "regular"}
             maxFontSizeMultiplier={1.4}
           >
-            {formatDayKey(day, "D")}
+            {formatDay(day, "D")}
           </AppText>
           {dotted.has(day) && !selected ? <View style={styles.dot} /> : null}
         </View>
@@ -69,7 +72,7 @@ export default function MonthPicker({
         />
         <IconButton icon="chevron-back" label={t("calendar.previousMonth")} onPress={page(-1)} />
         <AppText aria-live="polite" variant="title" align="center" style={styles.share}>
-          {formatDayKey(`${month}-01`, t("calendar.monthFormat"))}
+          {formatDay(`${month}-01`, t("calendar.monthFormat"))}
         </AppText>
         <IconButton icon="chevron-forward" label={t("calendar.nextMonth")} onPress={page(1)} />
         <IconButton icon="play-forward-outline" size={16} label={t("calendar.nextYear")} onPress={page(12)} />
@@ -77,7 +80,7 @@ export default function MonthPicker({
       <View aria-hidden style={[styles.row, styles.weekdays]}>
         {weeks[0].map((day) => (
           <AppText key={day} variant="caption" align="center" style={styles.share}>
-            {formatDayKey(day, "dd")}
+            {formatDay(day, "dd")}
           </AppText>
         ))}
       </View>
