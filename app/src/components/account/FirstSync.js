@@ -12,7 +12,9 @@ export default function FirstSync() {
     <WelcomePage title={t("firstSync.title")} text={t("firstSync.text")}>
       <ProgressBar label={t("firstSync.title")} value={progress} />
       {storageFull ? <Banner tone="danger" text={t("firstSync.storageFull")} /> : null}
-      {online ? null : <Banner tone="warning" icon="cloud-offline-outline" text={t("firstSync.waiting")} />}
+      {online !== false ? null : (
+        <Banner tone="warning" icon="cloud-offline-outline" text={t("firstSync.waiting")} />
+      )}
       <SignOutLink />
     </WelcomePage>
   );

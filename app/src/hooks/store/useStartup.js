@@ -42,7 +42,7 @@ export default function useStartup(store) {
       })
       .catch((error) => {
         console.error("The local store could not be opened", error);
-        blockedBy(error.code === "newer_schema" ? "newerData" : "storageFailed");
+        blockedBy(error.code === "newer_database" ? "newerData" : "storageFailed");
       });
     return () => {
       mounted = false;
