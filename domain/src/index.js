@@ -15,7 +15,9 @@ export { RESOURCE_KINDS, RESOURCE_STATUSES, settableResourceStatuses } from "./e
 export * from "./events/busy.js";
 export * from "./events/kinds.js";
 export { canDecideLeave } from "./events/leave.js";
+export { LOOKUP } from "./events/lookups.js";
 export * from "./events/permissions.js";
+export * from "./events/schedule.js";
 export { whyUnbookable } from "./events/reservations.js";
 export { SLIP_FIELDS, asSigned, canHaveSlip, isSigned, signingOf } from "./events/slip.js";
 export * as fieldKinds from "./fieldKinds.js";

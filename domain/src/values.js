@@ -31,3 +31,15 @@ export function groupBy(items, keyOf) {
   }
   return groups;
 }
+
+const UNDECOMPOSED = { ß: "ss", æ: "ae", œ: "oe", ø: "o", đ: "d", ł: "l", ı: "i" };
+
+/** Text as searches compare it: without letter case, accents or extra spaces. */
+export const foldText = (text) =>
+  text
+    .normalize("NFD")
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, "")
+    .replace(/[ßæœøđłı]/g, (letter) => UNDECOMPOSED[letter])
+    .replace(/\s+/g, " ")
+    .trim();

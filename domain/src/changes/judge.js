@@ -23,7 +23,7 @@ async function checkReferences(definition, { before, record, changedFields }, fa
   const problems = [];
   for (const { field, entity, id } of referencesOf(definition, record)) {
     if (known.has(`${field}/${id}`) || definition.mayDangle?.includes(field)) continue;
-    if (!(await facts.canName(entity, id))) problems.push(invalid(field, "unknown_reference"));
+    if (!(await facts.record(entity, id))) problems.push(invalid(field, "unknown_reference"));
   }
   return problems;
 }
@@ -51,8 +51,8 @@ async function judgeDelete(definition, context, facts) {
  *
  * @param context `{ before, actor, directory, editedAt, now, rivalOf }`; `before` is the stored record if the
  *   actor sees one, and only the server knows of rivals
- * @param facts what rules may look up, inside the caller's write transaction: `record(entity, id)`,
- *   `canName(entity, id)`, `isNamed(id)`, `eventsDuring(ids, span)` and `busyDuring(ids, span)`
+ * @param facts what rules may look up, inside the caller's write transaction: `record(entity, id)` (only
+ *   what the actor sees), `isNamed(id)`, `eventsDuring(ids, span)` and `busyDuring(ids, span)`
  * @returns `{ problems }`, or `{ attempt, merge }` where `attempt.record` is the result (null for a delete)
  */
 export async function judgeChange(definition, change, { rivalOf = noRival, ...rest }, facts) {

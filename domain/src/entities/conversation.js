@@ -35,6 +35,7 @@ export const conversation = defineEntity({
   derived: { lastMessageAt: null, lastNumber: 0 },
   fixed: ["eventId", "projectId"],
   references: { memberIds: "user", eventId: "event", projectId: "project" },
+  mayDangle: ["eventId", "projectId"],
   unmerged: ["memberIds", "addMemberIds", "removeMemberIds"],
   createsOnce: (id) => isDirect({ id }),
 

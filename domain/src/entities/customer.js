@@ -19,5 +19,6 @@ export const customer = defineEntity({
   authorize: onlyIf(isPlanner),
   authorizeDelete: onlyIf(isPlanner),
   checkDelete: refuseWhileNamed,
+  shareable: true,
   audiences: (record) => [AUDIENCE.staff, AUDIENCE.customer(record.id)],
 });

@@ -10,12 +10,16 @@ const nothing = () => [];
  * - `inputs`: `{ name: kind }` that a change may send and `settle` consumes, but the record does not keep.
  * - `derived`: `{ name: default }` that only `settle` or the server sets.
  * - `fixed`: fields that keep their first value.
- * - `references`: `{ field: entity }` for fields that hold ids. They must exist, and both sides index them.
+ * - `references`: `{ field: entity }` for fields that hold ids. Both sides index them, and they must
+ *   exist unless listed in `mayDangle`.
  * - `parent`: `{ entity, field }` for a record that arrives and leaves with another.
- * - `spanOf(record)`: the time that it takes up, for the same index.
+ * - `spanOf(record)`: the time that it takes up, or `orderOf(record)`: its place, for the same index.
+ * - `lookupsOf(record)`: further keys that a device finds it by.
  *
  * How it changes
  * - `groups`: fields that merge as one. `unmerged`: fields that are never settled by edit time.
+ * - `queuedApart`: fields whose edit travels alone, so that its refusal takes nothing else with it.
+ * - `quiet`: it is not the user's work, so it is not counted as pending and a refusal is not reported.
  * - `screen(fields, { before, rivalOf })`: drops what a late change must not do.
  * - `settle(record, { before, fields, actor, editedAt })`: normalises the new record in place.
  * - `authorize(attempt)`, `authorizeDelete(attempt)`: a problem, or null.
@@ -26,7 +30,8 @@ const nothing = () => [];
  *
  * Who sees it
  * - `audiences(record, directory, parentAudiences)`: see audiences.js.
- * - `shares(record, directory)`: `[entity, id, audience]` for records that it reveals to outsiders.
+ * - `shares(record, directory)`: `[entity, id, audience]` for records that it reveals to outsiders. Their
+ *   entities are marked `shareable`.
  * - `view(record, user, directory)`: the part that a user gets. It is skipped for staff unless
  *   `variesForStaff(record)`.
  * - `expiresAt(record)`: when a fresh download may leave it out.
@@ -45,6 +50,8 @@ export function defineEntity({ fields = {}, inputs = {}, derived = {}, ...defini
     checkDelete: nothing,
     consequences: nothing,
     shares: nothing,
+    lookupsOf: nothing,
+    queuedApart: [],
     view: (record) => record,
     variesForStaff: () => false,
     createsOnce: () => false,

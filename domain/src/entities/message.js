@@ -17,6 +17,8 @@ export const message = defineEntity({
   derived: { senderId: null, number: null },
   parent: { entity: "conversation", field: "conversationId" },
   references: { conversationId: "conversation" },
+  // Unsent messages have no number yet. Their time puts them after every number.
+  orderOf: ({ number, createdAt }) => number ?? Date.parse(createdAt),
   createsOnce: () => true,
 
   settle(record, { actor, editedAt, now }) {

@@ -13,7 +13,6 @@ export const readMark = defineEntity({
   parent: { entity: "conversation", field: "conversationId" },
   references: { conversationId: "conversation" },
   unmerged: ["conversationId", "upTo"],
-  /** It is not the user's work: it is not counted as pending, and a refusal is not reported. */
   quiet: true,
 
   settle(record, { before, actor }) {

@@ -37,6 +37,7 @@ export const resource = defineEntity({
   check: (attempt) => checkCustomValues("resource", attempt),
   checkDelete: refuseWhileNamed,
 
+  shareable: true,
   audiences: ({ customerId }) => [AUDIENCE.staff, ...(customerId ? [AUDIENCE.customer(customerId)] : [])],
   view: (record, user, directory) =>
     isCustomer(user)

@@ -51,6 +51,7 @@ export const user = defineEntity({
     return takesTheLead ? [{ entity: "team", id: team.id, fields: { leadId: record.id } }] : [];
   },
 
+  shareable: true,
   audiences: (record) => (isStaff(record) ? [AUDIENCE.everyone] : [AUDIENCE.staff, AUDIENCE.user(record.id)]),
   view: (record, viewer) =>
     isStaff(viewer) || viewer.id === record.id

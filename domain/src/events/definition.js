@@ -6,7 +6,8 @@ import { pick } from "../values.js";
 import { busyTimeOf } from "./busy.js";
 import { EVENT_STATUSES, EVENT_TYPES, LEAVE_STATUSES, TIME_FIELDS, isWork } from "./kinds.js";
 import { settleLeave } from "./leave.js";
-import { authorizeEvent, authorizeEventDelete } from "./permissions.js";
+import { eventLookups } from "./lookups.js";
+import { authorizeEvent, authorizeEventDelete, fillPresets } from "./permissions.js";
 import { checkEvent } from "./rules.js";
 import { SLIP_FIELDS, SLIP_STATUSES, asSigned, ignoreLateOpening, isSigned, settleSlip } from "./slip.js";
 import { eventAudiences, eventShares, eventView } from "./visibility.js";
@@ -63,6 +64,13 @@ function serviceEntryOf(record) {
     : null;
 }
 
+async function dropClearedSignature({ before, record }, facts) {
+  const cleared =
+    isSigned(before) && !isSigned(record) && (await facts.record("attachment", before.slip.attachmentId));
+  const isOurs = cleared?.kind === "signature" && cleared.eventId === record.id;
+  return isOurs ? [{ entity: "attachment", id: cleared.id, fields: null }] : [];
+}
+
 export const event = defineEntity({
   name: "event",
   fields: { ...fields, slip: [slip.nullable(), null] },
@@ -77,11 +85,14 @@ export const event = defineEntity({
   },
   mayDangle: ["sourceEventId"],
   spanOf: (record) => record,
+  lookupsOf: eventLookups,
 
   groups: [TIME_FIELDS, PLACE_FIELDS, ["leaveStatus", "rejectReason"]],
   unmerged: ["slipStatus", "slip"],
+  queuedApart: ["status"],
   screen: ignoreLateOpening,
   settle(record, context) {
+    if (!context.before) fillPresets(record, context.actor);
     clearStaleCoordinates(record, context.before);
     settleLeave(record, context);
     settleSlip(record, context);
@@ -93,10 +104,7 @@ export const event = defineEntity({
 
   keepsHistory: true,
   projections: { busy: busyTimeOf, serviceEntry: serviceEntryOf },
-  consequences: ({ before, record }) =>
-    isSigned(before) && !isSigned(record)
-      ? [{ entity: "attachment", id: before.slip.attachmentId, fields: null, childOf: record.id }]
-      : [],
+  consequences: dropClearedSignature,
 
   audiences: eventAudiences,
   shares: eventShares,

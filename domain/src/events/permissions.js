@@ -68,6 +68,11 @@ export function presetFields(user) {
   return isPartner(user) ? { assigneeIds: [user.id] } : {};
 }
 
+export function fillPresets(record, user) {
+  for (const [field, value] of Object.entries(presetFields(user)))
+    if (!record[field]?.length) record[field] = value;
+}
+
 function authorizeFields({ before, record, fields, actor, changedFields }) {
   // Refused on sight: comparing would let an outsider confirm a guess at the notes.
   if (!isStaff(actor) && before && fields.internalNotes !== undefined) return forbidden("internalNotes");

@@ -19,9 +19,8 @@ function clash({ code, field, vagueReason, values }, busy, { actor, directory })
 
 async function checkResource(resourceId, busyTimes, attempt, facts) {
   const resource = await facts.record("resource", resourceId);
-  if (!resource) return null;
-  const about = { field: "resourceIds", values: { name: resource.name, resourceId } };
-  const obstacle = whyUnbookable(resource);
+  const about = { field: "resourceIds", values: { name: resource?.name ?? "", resourceId } };
+  const obstacle = resource && whyUnbookable(resource);
   if (obstacle) return problem("resource_unavailable", { ...about, reason: `resource_${obstacle}` });
   const busy = busyTimes.find(({ resourceIds }) => resourceIds.includes(resourceId));
   return busy && clash({ ...about, code: "resource_conflict", vagueReason: "resource_taken" }, busy, attempt);

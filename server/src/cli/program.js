@@ -1,0 +1,23 @@
+import { readFileSync } from "node:fs";
+import { Command } from "commander";
+import { Failure } from "../failure.js";
+import addCompanyCommands from "./company.js";
+import addServeCommand from "./serve.js";
+
+const COMMANDS = [addServeCommand, addCompanyCommands];
+
+export async function runProgram(argv) {
+  const { version, description } = JSON.parse(
+    readFileSync(new URL("../../../package.json", import.meta.url), "utf8"),
+  );
+  const program = new Command("fieldplan").description(description).version(version);
+  for (const addCommand of COMMANDS) addCommand(program);
+  try {
+    await program.parseAsync(argv);
+  } catch (error) {
+    // A refusal or a system error, such as a port in use, explains itself. Anything else is a bug.
+    if (!(error instanceof Failure) && !error.syscall) throw error;
+    console.error(`fieldplan: ${error.message}`);
+    process.exitCode = 1;
+  }
+}
