@@ -1,0 +1,4 @@
+export { hiddenBusyDuring } from "./queries/records.js";
+export { openReplica } from "./replica.js";
+export { ReplicaError } from "./replicaError.js";
+export { createTransport } from "./sync/transport.js";

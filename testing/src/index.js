@@ -1,0 +1,2 @@
+export { StandIn } from "./standIn.js";
+export * from "./testCompany.js";
