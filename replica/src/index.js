@@ -1,3 +1,4 @@
+export { fixesFor } from "./outbox/fixes.js";
 export { hiddenBusyDuring } from "./queries/records.js";
 export { openReplica } from "./replica.js";
 export { ReplicaError } from "./replicaError.js";

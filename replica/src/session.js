@@ -16,6 +16,7 @@ export class Session {
   #exchange = null;
   #abort = new AbortController();
   #isLive = false;
+  #isSigningIn = false;
 
   /**
    * @param options `report(status)` takes what the session knows of the status, `onWipe()` clears what is kept
@@ -41,7 +42,12 @@ export class Session {
     return this.#transportTo(current.serverUrl).request({ ...options, token: current.token });
   }
 
-  async signIn({ serverUrl, companyCode, ...credentials }) {
+  async signIn(credentials) {
+    this.#isSigningIn = true;
+    await this.#signIn(credentials).finally(() => (this.#isSigningIn = false));
+  }
+
+  async #signIn({ serverUrl, companyCode, ...credentials }) {
     const earlier = this.store.meta.session;
     const deviceId = earlier?.deviceId ?? this.options.newId();
     const data = { companyCode, ...credentials, deviceId };
@@ -126,7 +132,10 @@ export class Session {
 
   async #exchangeWithServer(signal) {
     const { current } = await this.keyring.read();
-    if (!this.#isActive || signal.aborted) return;
+    if (signal.aborted) return;
+    // A token with no session is left by a sign-out that was cut short, or by an earlier install.
+    if (current && !this.store.meta.session && !this.#isSigningIn) return this.keyring.replace(null);
+    if (!this.#isActive) return;
     // A database that was copied from another phone arrives without its token.
     if (!current) return this.#askForPassword();
     const { now, pageSize, report } = this.options;

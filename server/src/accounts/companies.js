@@ -23,8 +23,15 @@ export async function companyWithCode(queries, code) {
   return company;
 }
 
-/** Creates a company with its first admin. `populate(ledger, adminId)` may add to it in the same transaction. */
-export async function createCompany(store, { code: givenCode, passwordHash, adminName, ...input }, populate) {
+/**
+ * Creates a company with its first admin. In the same transaction, `populate(ledger, adminId)` may add records
+ * and `finish(ledger)` runs once their accounts exist.
+ */
+export async function createCompany(
+  store,
+  { code: givenCode, passwordHash, adminName, ...input },
+  { populate, finish } = {},
+) {
   const code = normalCode(givenCode);
   if (!CODE.test(code))
     throw new Failure("invalid", { message: "A company code is up to 40 letters, digits, - and _." });
@@ -53,6 +60,7 @@ export async function createCompany(store, { code: givenCode, passwordHash, admi
   }
   async function conclude(ledger) {
     await storePasswordHash(ledger, adminId, passwordHash);
+    await finish?.(ledger);
     return { key: ledger.company.key, id, code, adminId };
   }
   return writeCompany(store, null, work, { claim, conclude });

@@ -1,10 +1,12 @@
 import { readFileSync } from "node:fs";
 import { Command } from "commander";
 import { Failure } from "../failure.js";
+import addBackupCommands from "./backup.js";
 import addCompanyCommands from "./company.js";
+import addDemoCommand from "./demo.js";
 import addServeCommand from "./serve.js";
 
-const COMMANDS = [addServeCommand, addCompanyCommands];
+const COMMANDS = [addServeCommand, addDemoCommand, addBackupCommands, addCompanyCommands];
 
 export async function runProgram(argv) {
   const { version, description } = JSON.parse(

@@ -1,4 +1,5 @@
 import { Migrator, sql } from "kysely";
+import { Failure } from "../failure.js";
 
 /** Each step lists its statements. A released step never changes: add another. */
 const STEPS = {
@@ -61,6 +62,13 @@ export async function migrate(db, engine) {
     return [name, { up }];
   });
   const provider = { getMigrations: async () => Object.fromEntries(migrations) };
+  // Kysely neither locks nor rolls back a migration on SQLite. Its one connection lets us do both.
+  engine.database?.exec("begin immediate");
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (engine.database?.inTransaction) engine.database.exec(error ? "rollback" : "commit");
+  if (/previously executed migration .* is missing/.test(error?.message))
+    throw new Failure("invalid", {
+      message: "This database is from a newer version of Fieldplan. Upgrade to open it.",
+    });
   if (error) throw error;
 }
