@@ -21,6 +21,7 @@ module.exports = {
   },
   web: { output: "single", favicon: `${IMAGES}/favicon.png` },
   plugins: [
+    "expo-background-task",
     ["expo-secure-store", { configureAndroidBackup: false, faceIDPermission: false }],
     [
       "expo-splash-screen",

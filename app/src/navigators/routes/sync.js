@@ -1,1 +1,7 @@
-export default [];
+export default [
+  {
+    name: "SyncStatus",
+    path: "sync-status",
+    getComponent: () => require("../../screens/sync/SyncStatusScreen").default,
+  },
+];
