@@ -16,6 +16,7 @@ export * from "./events/busy.js";
 export * from "./events/kinds.js";
 export { canDecideLeave } from "./events/leave.js";
 export { LOOKUP } from "./events/lookups.js";
+export * from "./events/nowAndNext.js";
 export * from "./events/permissions.js";
 export * from "./events/schedule.js";
 export { whyUnbookable } from "./events/reservations.js";

@@ -1,1 +1,8 @@
-export default [];
+export default [
+  {
+    name: "Schedule",
+    path: "schedule",
+    getComponent: () => require("../../screens/schedule/ScheduleScreen").default,
+    tab: { icon: "calendar", labelKey: "tabs.schedule" },
+  },
+];
