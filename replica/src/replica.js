@@ -1,4 +1,6 @@
 import { ENTITIES, problem, sameValue, toInstant } from "@fieldplan/domain";
+import { followDiscard, followSave } from "./media/following.js";
+import { Media } from "./media/media.js";
 import { listQueued } from "./outbox/outbox.js";
 import { dropRefusal, listRefusals } from "./outbox/refusals.js";
 import { saveChange } from "./outbox/save.js";
@@ -41,6 +43,7 @@ class Replica {
 
   constructor({
     database,
+    files,
     newId,
     now = Date.now,
     createTransport = overTheNetwork,
@@ -49,6 +52,11 @@ class Replica {
   }) {
     Object.assign(this, { newId, now });
     this.#store = new LocalStore(database, (touched) => this.#announce(touched));
+    this.media = new Media(this, this.#store, {
+      files,
+      onError,
+      announce: (touched) => this.#announce(touched),
+    });
     this.#session = new Session(this.#store, {
       ...options,
       newId,
@@ -56,8 +64,11 @@ class Replica {
       createTransport,
       onError,
       report: (status) => this.#report(status),
-      onWipe: async () =>
-        this.#announce(new Set([...ENTITIES.keys(), "outbox", "refusal", "notice", "draft"])),
+      onSynced: () => this.media.transfer(),
+      onWipe: async () => {
+        await this.media.wipe();
+        this.#announce(new Set([...ENTITIES.keys(), "outbox", "refusal", "notice", "draft", "media"]));
+      },
     });
   }
 
@@ -108,7 +119,7 @@ class Replica {
   signOut = () => this.#session.signOut();
   request = (options) => this.#session.request(options);
   start = () => this.#session.start();
-  stop = () => this.#session.stop();
+  stop = () => this.#session.stop().then(() => this.media.stop());
   sync = () => this.#session.sync();
   setConnected = (isConnected) => this.#session.setConnected(isConnected);
 
@@ -134,9 +145,13 @@ class Replica {
 
   setDraft = (key, value) => this.#store.write((tx) => writeDraft(tx, key, value));
   dismissNotices = (ids) => this.#store.write((tx) => dropNotices(tx, ids));
-  discardRefusal = (id) => this.#store.write((tx) => dropRefusal(tx, id));
+  discardRefusal = (id) =>
+    this.#store.write(async (tx) => {
+      await followDiscard(tx, id);
+      await dropRefusal(tx, id);
+    });
 
-  async #saveIn(tx, changes, { dryRun, refusalId, draftKey }) {
+  async #saveIn(tx, changes, { dryRun, refusalId, draftKey, alongside }) {
     if (!tx.user) throw new Rollback({ problems: [problem("signed_out")] });
     const [records, problems] = [[], []];
     for (const [index, change] of changes.entries()) {
@@ -146,6 +161,8 @@ class Replica {
     }
     if (problems.length > 0) throw new Rollback({ problems });
     if (dryRun) throw new Rollback({ records });
+    await alongside?.(tx);
+    await followSave(tx, changes, records, { refusalId, newId: this.newId });
     if (refusalId) await dropRefusal(tx, refusalId);
     if (draftKey) await writeDraft(tx, draftKey, null);
     return { records };
@@ -155,7 +172,8 @@ class Replica {
    * Saves `{ entity, id, fields, op?, baseVersion? }` changes, all or none. `baseVersion` is the version that
    * the user was looking at, and by default the one now stored.
    *
-   * @param options `dryRun` only judges; `refusalId` and `draftKey` name what the save replaces
+   * @param options `dryRun` only judges; `refusalId` and `draftKey` name what the save replaces;
+   *   `alongside(tx)` writes in the same transaction
    * @returns `{ records }`, or `{ problems }` in which `index` says which change
    */
   async saveAll(changes, options = {}) {
@@ -183,6 +201,6 @@ class Replica {
 
 /**
  * @param options `database`: `{ exec, run, all }`; `vault`: `{ read, write, clear }`; `newId`; and optionally
- *   `now`, `createTransport(serverUrl)`, `pageSize` and `onError`
+ *   `files` (see media/media.js), `now`, `createTransport(serverUrl)`, `pageSize` and `onError`
  */
 export const openReplica = (options) => Replica.open(options);

@@ -20,7 +20,8 @@ export class Session {
 
   /**
    * @param options `report(status)` takes what the session knows of the status, `onWipe()` clears what is kept
-   *   outside the database, and `onError(error)` is told of failures that are neither the network's nor the disk's
+   *   outside the database, `onSynced()` follows each exchange that succeeds, and
+   *   `onError(error)` is told of failures that are neither the network's nor the disk's
    */
   constructor(store, { vault, ...options }) {
     Object.assign(this, { store, options, keyring: new Keyring(vault) });
@@ -150,6 +151,7 @@ export class Session {
       report({ syncing: true });
       await this.#exchange.pushThenPull({ request, socket: this.#link.socket, signal });
       report({ online: true, storageFull: false });
+      this.options.onSynced();
       if (this.#isLive && !signal.aborted) this.#link.open(transport, current.token);
     } catch (error) {
       if (signal.aborted) throw error;

@@ -25,3 +25,13 @@ export function memoryVault(value = null) {
     clear: async () => void (value = null),
   };
 }
+
+export function memoryFiles(stored = new Map()) {
+  return {
+    stored,
+    write: async (name, bytes) => void stored.set(name, bytes),
+    formPart: async (name) => new File([stored.get(name)], name),
+    list: async () => [...stored.keys()],
+    remove: async (name) => void stored.delete(name),
+  };
+}

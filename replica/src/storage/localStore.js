@@ -5,7 +5,7 @@ import { eraseAllRows, migrate, scrubFreePages } from "./schema.js";
 
 async function readQueueState(db) {
   const [{ pending, refused }] = await db.all(
-    `SELECT (SELECT count(*) FROM outbox WHERE quiet = 0) AS pending,
+    `SELECT (SELECT count(*) FROM outbox WHERE quiet = 0) + (SELECT count(*) FROM media WHERE state = 'pending') AS pending,
       (SELECT json_group_array(entity_id) FROM refusals) AS refused`,
     [],
   );
@@ -99,7 +99,7 @@ export class LocalStore {
         result: await work(tx),
         meta: tx.meta,
         directory: touches(DIRECTORY_ENTITIES) ? await readDirectory(db) : this.directory,
-        queue: touches(["outbox", "refusal"]) ? await readQueueState(db) : this.queue,
+        queue: touches(["outbox", "refusal", "media"]) ? await readQueueState(db) : this.queue,
       }));
       Object.assign(this, state);
       this.#onCommit(tx.touched);

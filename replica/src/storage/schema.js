@@ -37,6 +37,14 @@ const STEPS = [
     change TEXT NOT NULL, seen TEXT NOT NULL);
   CREATE INDEX outbox_by_record ON outbox (entity_id, quiet);
 
+  -- Photos and signatures: see media/rows.js.
+  CREATE TABLE media (
+    id TEXT PRIMARY KEY, event_id TEXT NOT NULL, kind TEXT NOT NULL, taken_at TEXT NOT NULL, file TEXT,
+    size INTEGER NOT NULL, state TEXT NOT NULL, tries INTEGER NOT NULL DEFAULT 0,
+    next_try INTEGER NOT NULL DEFAULT 0, seen TEXT);
+  CREATE INDEX media_by_event ON media (event_id);
+  CREATE INDEX media_by_state ON media (state);
+
   CREATE TABLE refusals (id TEXT PRIMARY KEY, entity_id TEXT NOT NULL, data TEXT NOT NULL);
   CREATE TABLE notices (id TEXT PRIMARY KEY, data TEXT NOT NULL);
   CREATE TABLE drafts (key TEXT PRIMARY KEY, value TEXT NOT NULL);`,

@@ -9,6 +9,7 @@ export const withServerOptions = (command, { logLevel }) =>
     .addOption(
       new Option("--port <number>", "the port to listen on").env("PORT").argParser(wholeNumber).default(4000),
     )
+    .addOption(new Option("--geocoder-url <url>", "a Nominatim server of your own").env("GEOCODER_URL"))
     .addOption(
       new Option("--log-level <level>", "how much to log")
         .env("LOG_LEVEL")

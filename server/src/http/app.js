@@ -4,11 +4,13 @@ import Fastify, { LogController } from "fastify";
 import { sql } from "kysely";
 import { sendError } from "./errors.js";
 import adminRoutes from "./routes/admin.js";
+import attachmentRoutes from "./routes/attachments.js";
 import authRoutes from "./routes/auth.js";
+import geocodeRoutes from "./routes/geocode.js";
 import syncRoutes from "./routes/sync.js";
 import { serveWebApp } from "./webApp.js";
 
-const ROUTES = [authRoutes, adminRoutes, syncRoutes];
+const ROUTES = [authRoutes, adminRoutes, syncRoutes, attachmentRoutes, geocodeRoutes];
 
 const BODY_BYTES = 64 * 1024;
 
