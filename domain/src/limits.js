@@ -7,6 +7,7 @@ export const LIMITS = {
   message: 4_000,
   list: 200,
   eventYears: 5,
+  occurrences: 366,
   hoursPerDay: 24,
   uploadBytes: 15 * 1024 * 1024,
   passwordMin: 8,
