@@ -24,6 +24,7 @@ export * from "./events/series.js";
 export { whyUnbookable } from "./events/reservations.js";
 export { SLIP_FIELDS, asSigned, canHaveSlip, isSigned, signingOf } from "./events/slip.js";
 export * as fieldKinds from "./fieldKinds.js";
+export * from "./imports/plan.js";
 export * from "./limits.js";
 export * from "./problemTexts.js";
 export * from "./problems.js";

@@ -10,6 +10,7 @@ export const LIMITS = {
   occurrences: 366,
   hoursPerDay: 24,
   uploadBytes: 15 * 1024 * 1024,
+  importBytes: 10 * 1024 * 1024,
   passwordMin: 8,
   passwordMax: 200,
 };

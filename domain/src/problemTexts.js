@@ -67,6 +67,21 @@ export const PROBLEM_TEXTS = {
   last_admin: "The company needs at least one active admin.",
   not_a_lead: "{{name}} is neither a lead nor an admin.",
 
+  import_too_large: "The file is larger than 10 MB. Split it and import each part.",
+  import_encoding: "The file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” and try again.",
+  import_no_column: "The file has no “{{column}}” column. Add a header row that names it.",
+  import_column_twice: "The file has two “{{column}}” columns. Remove or rename one.",
+  import_no_rows: "The file has no rows under its header.",
+  import_quotes: "A quotation mark is misplaced or never closed.",
+  import_cell_count:
+    "The header has {{expected}} cells and this row has {{found}}. Check its separators and quotes.",
+  import_number: "“{{text}}” is not a number.",
+  import_day: "Write “{{text}}” with the year first, such as 2031-06-02.",
+  import_choice: "“{{text}}” is not one of: {{choices}}.",
+  import_customer: "“{{text}}” is not the reference or name of exactly one customer. Import customers first.",
+  import_ambiguous: "Several records match “{{name}}”. Give each a reference of its own.",
+  import_repeated: "This is the same record as row {{row}}. Remove one of them.",
+
   bad_members: "A conversation needs you and at least one other person.",
   staff_only: "You can start a conversation with the company's staff only.",
   inactive_member: "{{name}} is deactivated.",

@@ -1,5 +1,6 @@
 import { resolve } from "node:path";
 import { InvalidArgumentError, Option } from "commander";
+import { companyWithCode } from "../accounts/companies.js";
 import { openStore } from "../storage/store.js";
 
 export function wholeNumber(text) {
@@ -27,3 +28,9 @@ export async function usingStore(options, work) {
     await store.close();
   }
 }
+
+export const withCompanyOptions = (command) =>
+  withStorageOptions(command).requiredOption("--company <code>", "the company's code");
+
+export const usingCompany = (options, work) =>
+  usingStore(options, async (store) => work(store, await companyWithCode(store, options.company)));

@@ -4,9 +4,18 @@ import { Failure } from "../failure.js";
 import addBackupCommands from "./backup.js";
 import addCompanyCommands from "./company.js";
 import addDemoCommand from "./demo.js";
+import addImportCommand from "./import.js";
 import addServeCommand from "./serve.js";
+import addUserCommands from "./user.js";
 
-const COMMANDS = [addServeCommand, addDemoCommand, addBackupCommands, addCompanyCommands];
+const COMMANDS = [
+  addServeCommand,
+  addDemoCommand,
+  addBackupCommands,
+  addCompanyCommands,
+  addUserCommands,
+  addImportCommand,
+];
 
 export async function runProgram(argv) {
   const { version, description } = JSON.parse(
