@@ -9,7 +9,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import themedStyles from "../../assets/theme/themedStyles";
-import useNow from "../../hooks/common/useNow";
+import useNow from "../../hooks/schedule/useNow";
 import useViewer from "../../hooks/store/useViewer";
 import Chip from "../common/Chip";
 import PillTabs from "../common/PillTabs";

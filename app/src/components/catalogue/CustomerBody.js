@@ -5,7 +5,7 @@ import { Linking } from "react-native";
 import openEditor from "../../helpers/openEditor";
 import { showToast } from "../../helpers/toast";
 import useNaming from "../../hooks/catalogue/useNaming";
-import useNow from "../../hooks/common/useNow";
+import useNow from "../../hooks/schedule/useNow";
 import useViewer from "../../hooks/store/useViewer";
 import Section from "../common/Section";
 import EventsByTime from "./EventsByTime";

@@ -6,7 +6,7 @@ import openEditor from "../../helpers/openEditor";
 import useNaming from "../../hooks/catalogue/useNaming";
 import useQuickSave from "../../hooks/catalogue/useQuickSave";
 import useConfirm from "../../hooks/common/useConfirm";
-import useNow from "../../hooks/common/useNow";
+import useNow from "../../hooks/schedule/useNow";
 import useRecord from "../../hooks/store/useRecord";
 import useViewer from "../../hooks/store/useViewer";
 import PillTabs from "../common/PillTabs";

@@ -2,7 +2,7 @@ import { dayOf, formatDay, serviceStanding } from "@fieldplan/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import themedStyles from "../../assets/theme/themedStyles";
-import useNow from "../../hooks/common/useNow";
+import useNow from "../../hooks/schedule/useNow";
 import useViewer from "../../hooks/store/useViewer";
 import Card from "../common/Card";
 import Chip from "../common/Chip";

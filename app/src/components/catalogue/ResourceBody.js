@@ -13,7 +13,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import openEditor from "../../helpers/openEditor";
 import useResourceActivity from "../../hooks/catalogue/useResourceActivity";
-import useNow from "../../hooks/common/useNow";
+import useNow from "../../hooks/schedule/useNow";
 import useRecord from "../../hooks/store/useRecord";
 import useViewer from "../../hooks/store/useViewer";
 import Banner from "../common/Banner";

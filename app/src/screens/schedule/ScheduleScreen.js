@@ -16,7 +16,7 @@ import useStartEvent from "../../hooks/schedule/useStartEvent";
 import useViewer from "../../hooks/store/useViewer";
 import { selectScheduleView, viewChanged } from "../../redux/slice/viewSlice";
 
-export default function ScheduleScreen() {
+export default function ScheduleScreen({ navigation }) {
   const { t } = useTranslation("schedule");
   const dispatch = useDispatch();
   const { user, zone } = useViewer();
@@ -40,6 +40,7 @@ export default function ScheduleScreen() {
       scroll={false}
       title={t("tabs.schedule")}
       left={<SyncBadge />}
+      actions={[{ icon: "search", label: t("search"), onPress: () => navigation.navigate("Search") }]}
       fab={<Fab label={t("addEvent")} onPress={add} />}
     >
       <ScheduleControls
