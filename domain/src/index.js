@@ -30,6 +30,7 @@ export { SLIP_FIELDS, asSigned, canHaveSlip, isSigned, signingOf } from "./event
 export * as fieldKinds from "./fieldKinds.js";
 export * from "./imports/plan.js";
 export * from "./limits.js";
+export * from "./planning/index.js";
 export * from "./problemTexts.js";
 export * from "./problems.js";
 export * from "./roles.js";
