@@ -39,7 +39,7 @@ export function saved({ record, records, problems }) {
 
 /** A company on a stand-in, or on anything else with a `store`, with shortcuts for setting a scene. */
 export class TestCompany {
-  static async create(standIn, { seats = 100, timezone = ZONE } = {}) {
+  static async create(standIn, { seats = 100, timezone = ZONE, newId = () => randomUUID() } = {}) {
     const input = {
       code: `c${randomUUID().slice(0, 8)}`,
       name: "Test Heating",
@@ -49,7 +49,7 @@ export class TestCompany {
     };
     const company = Object.assign(
       new TestCompany(),
-      { standIn },
+      { standIn, newId },
       await createCompany(standIn.store, { ...input, passwordHash: await cheapHash() }),
     );
     company.admin = await company.record("user", company.adminId);
@@ -68,7 +68,7 @@ export class TestCompany {
   }
 
   add(entity, fields, options) {
-    return this.write(entity, randomUUID(), fields, options);
+    return this.write(entity, this.newId(entity), fields, options);
   }
 
   async user(role, fields) {
