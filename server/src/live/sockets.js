@@ -14,11 +14,8 @@ export async function attachSockets(app) {
     serveClient: false,
     maxHttpBufferSize: PACKET_BYTES,
   });
-  if (store.engine.pool) {
-    const { createAdapter } = await import("@socket.io/postgres-adapter");
-    const errorHandler = (error) => log.warn({ error: describeError(error) }, "nodes cannot hear each other");
-    io.adapter(createAdapter(store.engine.pool, { errorHandler }));
-  }
+  const warn = (error) => log.warn({ error: describeError(error) }, "nodes cannot hear each other");
+  const cluster = store.engine.pool && (await import("./cluster.js")).joinCluster(io, store.engine, warn);
 
   function failureOf(error) {
     if (error instanceof Failure) return error;
@@ -26,8 +23,12 @@ export async function attachSockets(app) {
     return new Failure("internal");
   }
 
-  const admit = async (socket) =>
-    socket.join(await roomsOfCaller(store, await authenticate(store, socket.handshake.auth.token)));
+  async function admit(socket) {
+    await cluster?.untilHearing();
+    const rooms = await roomsOfCaller(store, await authenticate(store, socket.handshake.auth.token));
+    for (const room of socket.rooms) if (room !== socket.id && !rooms.includes(room)) socket.leave(room);
+    socket.join(rooms);
+  }
 
   io.use((socket, next) =>
     admit(socket).then(
@@ -57,6 +58,7 @@ export async function attachSockets(app) {
     store.events.off("commit", onCommit);
     io.engine.close();
     await io.of("/").adapter.close();
+    await cluster?.leave();
   });
   return io;
 }

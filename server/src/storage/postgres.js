@@ -7,14 +7,19 @@ const types = {
     oid === pg.types.builtins.INT8 ? Number : pg.types.getTypeParser(oid, format),
 };
 
+const CONNECT_TIMEOUT_MS = 30_000;
+
 export function postgresEngine(connectionString, onConnectionError) {
-  const pool = new pg.Pool({ connectionString, types });
-  // A lost connection must not end the process: the pool drops it and opens another when asked.
-  pool.on("error", onConnectionError);
-  pool.on("connect", (client) => client.on("error", onConnectionError));
+  const settings = { connectionString, types, keepAlive: true, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
+  // A lost connection must not end the process: a pool drops it and opens another when asked.
+  const tolerant = (emitter) => emitter.on("error", onConnectionError);
+  const openPool = (options) => tolerant(new pg.Pool({ ...settings, ...options })).on("connect", tolerant);
+  const pool = openPool();
   return {
     name: "postgres",
     pool,
+    openPool,
+    newClient: () => tolerant(new pg.Client(settings)),
     dialect: new PostgresDialect({ pool }),
     types: { bigint: "bigint", serial: "serial" },
     clustered: sql``,
