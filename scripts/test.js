@@ -13,13 +13,14 @@ async function attempt(step) {
   announce(`${step.name}: ${step.title}`);
   const began = Date.now();
   let passed = true;
+  let omission;
   try {
-    await step.run();
+    omission = (await step.run())?.omission;
   } catch (error) {
     console.error(error instanceof StepFailed ? error.message : error);
     passed = false;
   }
-  return { name: step.name, passed, seconds: Math.round((Date.now() - began) / 1000) };
+  return { name: step.name, passed, omission, seconds: Math.round((Date.now() - began) / 1000) };
 }
 
 await main(async () => {
@@ -30,8 +31,10 @@ await main(async () => {
   for (const step of steps) outcomes.push(await attempt(step));
 
   announce("Summary");
-  for (const { name, passed, seconds } of outcomes)
-    console.log(`${passed ? "✓" : "✗"} ${name} (${seconds} s)`);
+  for (const { name, passed, omission, seconds } of outcomes)
+    console.log(
+      omission ? `– ${name} left out: ${omission}` : `${passed ? "✓" : "✗"} ${name} (${seconds} s)`,
+    );
   const failed = outcomes.filter((outcome) => !outcome.passed).map((outcome) => outcome.name);
   if (failed.length > 0) throw new StepFailed(`Run what failed again with: npm test -- ${failed.join(" ")}`);
 });

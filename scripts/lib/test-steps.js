@@ -3,7 +3,8 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { ensureBrowser } from "./browser.js";
 import { filesUnder } from "./files.js";
-import { APP, ROOT, runExpo, runNode, runTool } from "./process.js";
+import { ensurePostgres, usingCluster } from "./postgres.js";
+import { APP, ROOT, runExpo, runNode, runTool, StepFailed } from "./process.js";
 import { ensureWebBuild } from "./web-build.js";
 
 const testFilesIn = (...folders) =>
@@ -16,9 +17,22 @@ async function lint() {
   await runTool("prettier", ["--check", "--cache", "."]);
 }
 
-function unit() {
-  const files = testFilesIn("domain", "replica", "server", "testing");
-  return runNode(["--test", "--test-reporter", "spec", ...files]);
+const runTests = (folders, env) =>
+  runNode(["--test", "--test-reporter", "spec", ...testFilesIn(...folders)], { env });
+
+const unit = () => runTests(["domain", "replica", "server", "testing/test"]);
+
+const crash = () => runTests(["testing/crash"]);
+
+async function postgres() {
+  const programs = await ensurePostgres();
+  const omission = "PostgreSQL is missing and could not be installed, so nothing was tested on it.";
+  if (!programs && process.env.CI) throw new StepFailed(omission);
+  if (!programs) return { omission };
+  const PATH = `${programs}${path.delimiter}${process.env.PATH}`;
+  await usingCluster(programs, (url) =>
+    runTests(["server", "testing/test", "testing/postgres"], { TEST_DATABASE_URL: url, PATH }),
+  );
 }
 
 function jest() {
@@ -45,6 +59,8 @@ async function e2e() {
 export const STEPS = [
   { name: "lint", title: "ESLint and Prettier", run: lint },
   { name: "unit", title: "Rules, replica and server", run: unit },
+  { name: "postgres", title: "The server on PostgreSQL, with one node and with two", run: postgres },
+  { name: "crash", title: "The server killed 100 times under writes", run: crash },
   { name: "jest", title: "Screens, as iOS and as Android", run: jest },
   { name: "native", title: "iOS and Android bundles", run: native },
   { name: "e2e", title: "The whole product in a browser", run: e2e },

@@ -36,7 +36,11 @@ test("a backup carries records and media, and a restore overwrites nothing unask
 
 test("after a restore a device downloads afresh, and offers again what only it still has", async (t) => {
   let clock = Date.parse("2031-06-01T08:00:00Z");
-  const company = await companyFor(t, { dataDir: scratchFolder(t), now: () => (clock += 1000) });
+  const company = await companyFor(t, {
+    dataDir: scratchFolder(t),
+    databaseUrl: null,
+    now: () => (clock += 1000),
+  });
   const { store } = company.standIn;
   const options = { databaseUrl: store.engine.pool?.options.connectionString, force: true };
   const file = join(scratchFolder(t), "backup.tgz");
