@@ -14,7 +14,7 @@ const SCROLL_STEP = 120;
 const UNDER_FAB = 88;
 
 /** The timeline itself, `size` large. Names and hours stay in sight, and only the rows in view are drawn. */
-export default function BoardGrid({ board, size, onPressJob }) {
+export default function BoardGrid({ board, size, onPressJob, onAddFor }) {
   const { t } = useTranslation("planning");
   const styles = useStyles();
   const { company, zone } = useViewer();
@@ -28,8 +28,8 @@ export default function BoardGrid({ board, size, onPressJob }) {
   const [scrollX] = useState(() => new Animated.Value(0));
   const [scrollTop, setScrollTop] = useState(0);
   const [drag, setDrag] = useState(null);
-  const pressJob = useRef();
-  pressJob.current = onPressJob;
+  const latest = useRef();
+  latest.current = { onPressJob, onAddFor };
 
   const actions = useMemo(() => {
     function landingOf(row, { block: { event }, lane }, { mode, dx, dy, grabY }) {
@@ -39,7 +39,8 @@ export default function BoardGrid({ board, size, onPressJob }) {
       return { target, span: axis.moved(event, dx) };
     }
     return {
-      press: (row, job, canPlan) => pressJob.current({ job, holder: row.holder, canPlan }),
+      addFor: (holder) => latest.current.onAddFor(holder),
+      press: (row, job, canPlan) => latest.current.onPressJob({ job, holder: row.holder, canPlan }),
       drag(row, box, gesture) {
         if (!gesture) return setDrag(null);
         const { target, span } = landingOf(row, box, gesture);

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Animated, View } from "react-native";
 import themedStyles from "../../assets/theme/themedStyles";
 import AppText from "../common/AppText";
+import Touchable from "../common/Touchable";
 import BoardBlock from "./BoardBlock";
 
 function obstacleOf(holder) {
@@ -18,6 +19,7 @@ function BoardRow({ row, axis, nameWidth, scrollX, drag, isTarget, actions }) {
   const { holder, top, height, load } = row;
   const obstacle = holder && obstacleOf(holder);
   const name = holder?.name ?? t("board.unassigned");
+  const Heading = holder ? Touchable : View;
   return (
     <View
       role="group"
@@ -31,14 +33,19 @@ function BoardRow({ row, axis, nameWidth, scrollX, drag, isTarget, actions }) {
       ]}
     >
       <Animated.View style={[styles.name, { width: nameWidth, transform: [{ translateX: scrollX }] }]}>
-        <AppText variant="label" numberOfLines={1}>
-          {name}
-        </AppText>
-        {holder ? (
-          <AppText variant="caption" tone={obstacle || load > 1 ? "danger" : "muted"} numberOfLines={1}>
-            {obstacle ? t(`state.${obstacle}`) : t("board.load", { percent: Math.round(load * 100) })}
+        <Heading
+          {...(holder && { label: t("board.addFor", { name }), onPress: () => actions.addFor(holder) })}
+          style={styles.heading}
+        >
+          <AppText variant="label" numberOfLines={1}>
+            {name}
           </AppText>
-        ) : null}
+          {holder ? (
+            <AppText variant="caption" tone={obstacle || load > 1 ? "danger" : "muted"} numberOfLines={1}>
+              {obstacle ? t(`state.${obstacle}`) : t("board.load", { percent: Math.round(load * 100) })}
+            </AppText>
+          ) : null}
+        </Heading>
       </Animated.View>
       <View style={{ width: axis.width }}>
         {row.boxes.map((box) => (
@@ -70,10 +77,9 @@ const useStyles = themedStyles(({ colors, space }) => ({
   shaded: { backgroundColor: colors.track },
   target: { backgroundColor: colors.accentWash },
   source: { zIndex: 2 },
+  heading: { flex: 1, justifyContent: "center", paddingHorizontal: space.sm },
   name: {
     zIndex: 1,
-    justifyContent: "center",
-    paddingHorizontal: space.sm,
     backgroundColor: colors.card,
     borderRightWidth: 1,
     borderRightColor: colors.border,

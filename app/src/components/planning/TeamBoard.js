@@ -6,6 +6,7 @@ import { ScrollView, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import themedStyles from "../../assets/theme/themedStyles";
 import useBoardRows, { EVERYONE } from "../../hooks/planning/useBoardRows";
+import useStartEvent from "../../hooks/schedule/useStartEvent";
 import useRecords from "../../hooks/store/useRecords";
 import useViewer from "../../hooks/store/useViewer";
 import { viewChanged } from "../../redux/slice/viewSlice";
@@ -22,10 +23,11 @@ export default function TeamBoard({ day }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { user, company } = useViewer();
+  const startEvent = useStartEvent();
   const teams = useRecords("team");
   const chosenTeamId = useSelector((state) => state.view.teamId);
   const [showsResources, setShowsResources] = useState(false);
-  const [showsWeek, setShowsWeek] = useState(false);
+  const showsWeek = useSelector((state) => state.view.boardShowsWeek);
   const [choosingTeam, setChoosingTeam] = useState(false);
   const [menu, setMenu] = useState(null);
   const [size, setSize] = useState(null);
@@ -51,7 +53,7 @@ export default function TeamBoard({ day }) {
           icon="calendar-outline"
           label={t("board.week")}
           selected={showsWeek}
-          onPress={() => setShowsWeek(!showsWeek)}
+          onPress={() => dispatch(viewChanged({ boardShowsWeek: !showsWeek }))}
         />
         {isPlanner(user) && !showsResources ? (
           <Chip
@@ -70,6 +72,7 @@ export default function TeamBoard({ day }) {
           <BoardGrid
             board={board}
             size={size}
+            onAddFor={({ id }) => startEvent({ day, [board.field]: [id] })}
             onPressJob={(pressed) => (pressed.canPlan ? setMenu(pressed) : open(pressed.job))}
           />
         ) : null}

@@ -18,7 +18,7 @@ function deviceZone() {
 
 const placeOf = (zone) => zone.split("/").at(-1).replaceAll("_", " ");
 
-export default function ScheduleControls({ view, day, today, onViewChange, onDayChange }) {
+export default function ScheduleControls({ view, dateView, day, today, onViewChange, onDayChange }) {
   const { t } = useTranslation("schedule");
   const styles = useStyles();
   const { isWide } = useLayout();
@@ -29,7 +29,7 @@ export default function ScheduleControls({ view, day, today, onViewChange, onDay
     <View style={styles.controls}>
       <View style={isWide && styles.row}>
         <Segmented label={t("view")} options={options} value={view} onChange={onViewChange} style={half} />
-        <DateBar view={view} day={day} today={today} onChange={onDayChange} style={half} />
+        <DateBar view={dateView} day={day} today={today} onChange={onDayChange} style={half} />
       </View>
       {deviceZone() === zone ? null : (
         <AppText variant="caption" style={styles.zone}>

@@ -9,13 +9,14 @@ import AppText from "../common/AppText";
 import Banner from "../common/Banner";
 import Button from "../common/Button";
 import Card from "../common/Card";
+import WayOut from "../planning/WayOut";
 
 /** One item of "Couldn't sync": why, what was typed, and the ways out. */
 export default function RefusedItem({ item }) {
   const { t } = useTranslation("sync");
   const styles = useStyles();
   const lines = useTypedValues(item);
-  const { actions, obstacle } = useRefusalActions(item);
+  const { actions, obstacle, retryWith } = useRefusalActions(item);
 
   return (
     <Card stripe="danger">
@@ -34,6 +35,9 @@ export default function RefusedItem({ item }) {
           </View>
         ))}
         {obstacle && <Banner tone="warning" text={problemText(obstacle)} />}
+        {retryWith ? (
+          <WayOut job={item.record} problems={[obstacle ?? item.problem]} onFix={retryWith} />
+        ) : null}
         <View style={styles.actions}>
           {actions.map((action) => (
             <Button key={action.label} compact {...action} />

@@ -14,6 +14,7 @@ import {
   resourceAvailability,
   timeOf,
   unique,
+  whyUnbookable,
 } from "@fieldplan/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -87,6 +88,7 @@ export default function useAvailabilityPicker(field, job) {
       label: holder.name,
       detail: details.filter(Boolean).join(" · "),
       chip: isKnown ? chipOf(availability, job, zone, t) : undefined,
+      disabled: !forPeople && isReserving(job) && Boolean(whyUnbookable(holder)),
       state: availability.state,
       holder,
     };

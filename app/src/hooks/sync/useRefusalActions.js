@@ -50,5 +50,7 @@ export default function useRefusalActions(item) {
     fixes.retry && { ...fix("retry"), variant: "secondary" },
     { label: t("discard"), variant: "ghost", onPress: discard },
   ];
-  return { actions: actions.filter(Boolean), obstacle };
+  const retryWith =
+    isEditable && ((fields) => apply({ ...fixes.retry, fields: { ...fixes.retry.fields, ...fields } }));
+  return { actions: actions.filter(Boolean), obstacle, retryWith };
 }

@@ -4,7 +4,7 @@ import { userForgotten } from "../actions";
 import { settingsChanged } from "./settingsSlice";
 
 /** What the schedule shows. A null view means the user's default, and a null day means today. */
-const initialState = { view: null, day: null, teamId: null, customerId: null };
+const initialState = { view: null, day: null, teamId: null, customerId: null, boardShowsWeek: false };
 
 const viewSlice = createSlice({
   name: "view",

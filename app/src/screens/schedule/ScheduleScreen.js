@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import Fab from "../../components/common/Fab";
 import Screen from "../../components/common/Screen";
+import AttentionButton from "../../components/planning/AttentionButton";
+import TeamBoard from "../../components/planning/TeamBoard";
 import CustomerView from "../../components/schedule/CustomerView";
 import DayView from "../../components/schedule/DayView";
 import ScheduleControls from "../../components/schedule/ScheduleControls";
 import SyncBadge from "../../components/schedule/SyncBadge";
-import TeamView from "../../components/schedule/TeamView";
 import UpNext from "../../components/schedule/UpNext";
 import WeekView from "../../components/schedule/WeekView";
 import useNow from "../../hooks/schedule/useNow";
@@ -40,11 +41,13 @@ export default function ScheduleScreen({ navigation }) {
       scroll={false}
       title={t("tabs.schedule")}
       left={<SyncBadge />}
+      right={<AttentionButton />}
       actions={[{ icon: "search", label: t("search"), onPress: () => navigation.navigate("Search") }]}
       fab={<Fab label={t("addEvent")} onPress={add} />}
     >
       <ScheduleControls
         view={view}
+        dateView={view === "team" && chosen.boardShowsWeek ? "week" : view}
         day={day}
         today={today}
         onViewChange={(id) => change({ view: id })}
@@ -61,7 +64,7 @@ export default function ScheduleScreen({ navigation }) {
       {view === "week" ? (
         <WeekView day={day} now={now} onOpenDay={(date) => showDay(date, { view: "day" })} />
       ) : null}
-      {view === "team" ? <TeamView day={day} /> : null}
+      {view === "team" ? <TeamBoard day={day} /> : null}
       {view === "customer" ? (
         <CustomerView
           customerId={customerId}

@@ -1,6 +1,7 @@
 import { customFieldsFor, isCustomer } from "@fieldplan/domain";
 import useDirectory from "../../../hooks/store/useDirectory";
 import useViewer from "../../../hooks/store/useViewer";
+import FindSlotButton from "../../planning/FindSlotButton";
 import CustomFields from "../CustomFields";
 import FormCard from "./FormCard";
 import NotesFields from "./NotesFields";
@@ -58,6 +59,9 @@ export default function EventForm({ form, scrollRef }) {
           {form.shows("assigneeIds") ? <PeopleField form={form} /> : null}
           {form.shows("resourceIds") ? <ResourcesField form={form} /> : null}
           {form.shows("requiredSkills") ? <SkillsField form={form} /> : null}
+          {form.locks("start") ? null : (
+            <FindSlotButton job={{ ...form.values, id: form.id }} onPick={form.set} />
+          )}
         </FormCard>
       ) : null}
       {showsAny("where") ? (
