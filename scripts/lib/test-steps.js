@@ -5,6 +5,8 @@ import { ensureBrowser } from "./browser.js";
 import { filesUnder } from "./files.js";
 import { ensurePostgres, usingCluster } from "./postgres.js";
 import { APP, ROOT, runExpo, runNode, runTool, StepFailed } from "./process.js";
+import { checkPackage } from "./package-check.js";
+import { APP, ROOT, runExpo, runNode, runTool } from "./process.js";
 import { ensureWebBuild } from "./web-build.js";
 
 const testFilesIn = (...folders) =>
@@ -64,4 +66,5 @@ export const STEPS = [
   { name: "jest", title: "Screens, as iOS and as Android", run: jest },
   { name: "native", title: "iOS and Android bundles", run: native },
   { name: "e2e", title: "The whole product in a browser", run: e2e },
+  { name: "package", title: "The packed tarball, installed elsewhere", run: checkPackage },
 ];

@@ -2,7 +2,6 @@ import { formatSpan } from "@fieldplan/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import useLiveQuery from "../../hooks/store/useLiveQuery";
 import useReplica from "../../hooks/store/useReplica";
 import useViewer from "../../hooks/store/useViewer";
 import Banner from "../common/Banner";
@@ -15,15 +14,12 @@ const TONES = { added: "success", moved: "warning", removed: "danger" };
 const NAMED_IN_BANNER = 2;
 
 /** The jobs that someone else added to, moved in or took from the user's coming days, until dismissed. */
-export default function ScheduleChanges() {
+export default function ScheduleChanges({ notices }) {
   const { t } = useTranslation("sync");
   const replica = useReplica();
   const navigation = useNavigation();
   const { zone } = useViewer();
   const [isOpen, setOpen] = useState(false);
-  const { data = [] } = useLiveQuery(["notice"], () => replica.notices());
-  const notices = data.filter(({ kind }) => kind === "schedule");
-  if (notices.length === 0) return null;
 
   function dismiss() {
     setOpen(false);

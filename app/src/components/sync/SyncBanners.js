@@ -1,6 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useSelector } from "react-redux";
+import themedStyles from "../../assets/theme/themedStyles";
+import useLiveQuery from "../../hooks/store/useLiveQuery";
 import Banner from "../common/Banner";
 import ScheduleChanges from "./ScheduleChanges";
 import StorageFullBanner from "./StorageFullBanner";
@@ -9,16 +12,25 @@ import StorageFullBanner from "./StorageFullBanner";
 export default function SyncBanners() {
   const { t } = useTranslation("sync", { keyPrefix: "refused" });
   const navigation = useNavigation();
+  const styles = useStyles();
   const count = useSelector((state) => state.sync.refused);
+  const isFull = useSelector((state) => state.sync.storageFull);
+  const { data: notices = [] } = useLiveQuery(["notice"], (replica) => replica.notices());
+  const changes = notices.filter(({ kind }) => kind === "schedule");
+  if (count + changes.length === 0 && !isFull) return null;
   const review = { label: t("review"), onPress: () => navigation.navigate("SyncStatus") };
 
   return (
-    <>
+    <View style={styles.banners}>
       <StorageFullBanner />
       {count > 0 && (
         <Banner tone="danger" title={t("banner", { count })} text={t("bannerHint")} actions={[review]} />
       )}
-      <ScheduleChanges />
-    </>
+      {changes.length > 0 && <ScheduleChanges notices={changes} />}
+    </View>
   );
 }
+
+const useStyles = themedStyles(({ space }) => ({
+  banners: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.sm },
+}));

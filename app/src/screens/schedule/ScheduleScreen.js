@@ -11,6 +11,7 @@ import ScheduleControls from "../../components/schedule/ScheduleControls";
 import SyncBadge from "../../components/schedule/SyncBadge";
 import UpNext from "../../components/schedule/UpNext";
 import WeekView from "../../components/schedule/WeekView";
+import SyncBanners from "../../components/sync/SyncBanners";
 import useNow from "../../hooks/schedule/useNow";
 import useNowAndNext from "../../hooks/schedule/useNowAndNext";
 import useStartEvent from "../../hooks/schedule/useStartEvent";
@@ -45,6 +46,7 @@ export default function ScheduleScreen({ navigation }) {
       actions={[{ icon: "search", label: t("search"), onPress: () => navigation.navigate("Search") }]}
       fab={<Fab label={t("addEvent")} onPress={add} />}
     >
+      <SyncBanners />
       <ScheduleControls
         view={view}
         dateView={view === "team" && chosen.boardShowsWeek ? "week" : view}
