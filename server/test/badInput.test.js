@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { subscribe } from "node:diagnostics_channel";
-import { mkdtemp, rm } from "node:fs/promises";
+import { mkdtemp, readdir, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { after, test } from "node:test";
@@ -134,9 +134,30 @@ for (const route of routes) {
   });
 }
 
+test("refused uploads leave no file behind", async () => {
+  assert.deepEqual(await readdir(join(dataDir, "incoming")), []);
+});
+
 test("a push of too many changes is refused whole", async () => {
   const reply = await push(await tokenOf(admin), Array(LIMITS.pushChanges + 1).fill({}));
   assert.equal(reply.json().error.code, "too_large");
+});
+
+test("a value nested 100,000 deep is refused wherever it stands in a change", async () => {
+  const token = await tokenOf(admin);
+  const deep = `${"[".repeat(100_000)}${"]".repeat(100_000)}`;
+  const edit = (fields) => changeOf("event", job.id, fields, 1);
+  const changes = [
+    ...Object.keys(edit({})).map((key) => ({ ...edit({}), [key]: "DEEP" })),
+    ...["notes", "assigneeIds", "customValues", "slip"].map((field) => edit({ [field]: "DEEP" })),
+  ];
+  const { headers, payload } = json({ sentAt: job.start, changes });
+  const request = { method: "POST", url: "/sync/push", headers, payload: payload.replaceAll('"DEEP"', deep) };
+  const { results } = (await send(token, request)).json();
+  assert.deepEqual(
+    results.map(({ error }) => error.code),
+    changes.map(() => "invalid"),
+  );
 });
 
 async function assertNextChangeApplies(token, change) {

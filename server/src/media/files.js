@@ -3,6 +3,7 @@ import { createWriteStream } from "node:fs";
 import { mkdir, open, rename, rm } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { pipeline } from "node:stream/promises";
+import { Failure } from "../failure.js";
 
 const MAGIC_NUMBERS = { "image/jpeg": "ffd8ff", "image/png": "89504e470d0a1a0a" };
 const HEAD_BYTES = 8;
@@ -42,7 +43,12 @@ export async function withUpload(store, companyKey, stream, work) {
   }
 
   try {
-    await pipeline(stream, measure, createWriteStream(arriving, { flush: true }));
+    await pipeline(stream, measure, createWriteStream(arriving, { flush: true })).catch((error) => {
+      // Only the disk's errors are the server's own. The rest come from a body that stops short.
+      throw error.syscall
+        ? error
+        : new Failure("invalid", { field: "file", message: "The upload was cut short." });
+    });
     const sha256 = hash.digest("hex");
     const keep = async () => {
       const path = mediaPath(store, companyKey, sha256);
