@@ -6,7 +6,6 @@ import { filesUnder } from "./files.js";
 import { ensurePostgres, usingCluster } from "./postgres.js";
 import { APP, ROOT, runExpo, runNode, runTool, StepFailed } from "./process.js";
 import { checkPackage } from "./package-check.js";
-import { APP, ROOT, runExpo, runNode, runTool } from "./process.js";
 import { ensureWebBuild } from "./web-build.js";
 
 const testFilesIn = (...folders) =>
