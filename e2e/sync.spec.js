@@ -36,7 +36,7 @@ test("notes typed offline on a job that the office deletes are saved as a new re
   await expect(page.getByText("Valve replaced")).toBeVisible();
   await page.goto("/");
   await expect(page.getByText("Taken off: Boiler service")).toBeVisible();
-  await button(page, "Review").click();
+  await button(page, /1 change couldn't sync/).click();
   await button(page, "Save as new report").click();
   await expect(page.getByText("Everything is on the server")).toBeVisible();
   expect(await company.list("event")).toMatchObject([{ type: "mission_report", notes: "Valve replaced" }]);
@@ -50,7 +50,7 @@ test("a schedule change stays through a reload until it is dismissed", async ({ 
   await company.add("event", jobFor(employee));
   await expect(page.getByText("Added: Boiler service")).toBeVisible();
   await page.reload();
-  await button(page, "See changes").click();
+  await button(page, /Your schedule changed/).click();
   await button(page.getByRole("dialog").last(), "Dismiss").click();
   await expect(page.getByText("Your schedule changed")).toHaveCount(0);
 });

@@ -4,14 +4,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import useReplica from "../../hooks/store/useReplica";
 import useViewer from "../../hooks/store/useViewer";
-import Banner from "../common/Banner";
 import Button from "../common/Button";
+import Card from "../common/Card";
 import Chip from "../common/Chip";
 import IconRow from "../common/IconRow";
 import Sheet from "../common/Sheet";
 
 const TONES = { added: "success", moved: "warning", removed: "danger" };
-const NAMED_IN_BANNER = 2;
+const NAMED_IN_BANNER = 1;
 
 /** The jobs that someone else added to, moved in or took from the user's coming days, until dismissed. */
 export default function ScheduleChanges({ notices }) {
@@ -57,13 +57,15 @@ export default function ScheduleChanges({ notices }) {
 
   return (
     <>
-      <Banner
-        tone="info"
-        title={t("changed.title")}
-        text={summary.join("\n")}
-        actions={[{ label: t("changed.show"), onPress: () => setOpen(true) }]}
-        onDismiss={dismiss}
-      />
+      <Card padded={false}>
+        <IconRow
+          icon="swap-horizontal"
+          tone="info"
+          label={t("changed.title")}
+          detail={summary.join(" · ")}
+          onPress={() => setOpen(true)}
+        />
+      </Card>
       <Sheet
         visible={isOpen}
         onClose={() => setOpen(false)}

@@ -4,7 +4,8 @@ import { View } from "react-native";
 import { useSelector } from "react-redux";
 import themedStyles from "../../assets/theme/themedStyles";
 import useLiveQuery from "../../hooks/store/useLiveQuery";
-import Banner from "../common/Banner";
+import Card from "../common/Card";
+import IconRow from "../common/IconRow";
 import ScheduleChanges from "./ScheduleChanges";
 import StorageFullBanner from "./StorageFullBanner";
 
@@ -18,13 +19,20 @@ export default function SyncBanners() {
   const { data: notices = [] } = useLiveQuery(["notice"], (replica) => replica.notices());
   const changes = notices.filter(({ kind }) => kind === "schedule");
   if (count + changes.length === 0 && !isFull) return null;
-  const review = { label: t("review"), onPress: () => navigation.navigate("SyncStatus") };
 
   return (
     <View style={styles.banners}>
       <StorageFullBanner />
       {count > 0 && (
-        <Banner tone="danger" title={t("banner", { count })} text={t("bannerHint")} actions={[review]} />
+        <Card padded={false}>
+          <IconRow
+            icon="alert-circle"
+            tone="danger"
+            label={t("banner", { count })}
+            detail={t("bannerHint")}
+            onPress={() => navigation.navigate("SyncStatus")}
+          />
+        </Card>
       )}
       {changes.length > 0 && <ScheduleChanges notices={changes} />}
     </View>

@@ -46,7 +46,6 @@ export default function ScheduleScreen({ navigation }) {
       actions={[{ icon: "search", label: t("search"), onPress: () => navigation.navigate("Search") }]}
       fab={<Fab label={t("addEvent")} onPress={add} />}
     >
-      <SyncBanners />
       <ScheduleControls
         view={view}
         dateView={view === "team" && chosen.boardShowsWeek ? "week" : view}
@@ -55,6 +54,7 @@ export default function ScheduleScreen({ navigation }) {
         onViewChange={(id) => change({ view: id })}
         onDayChange={showDay}
       />
+      <SyncBanners />
       {isTodaysList ? null : <UpNext compact current={current} next={next} />}
       {view === "day" ? (
         <DayView
