@@ -1,16 +1,31 @@
 import { asSigned, byStart, foldText } from "@fieldplan/domain";
 import { selectRecords } from "./records.js";
 
-/** `{ id, text }` for all work, newest first. SQLite cannot ignore accents, so searches run on this. */
-export async function readEventSearchIndex(db) {
-  const rows = await db.all(
-    `SELECT records.id, concat_ws(' ', data ->> 'title', data ->> 'address',
+const INDEX_PAGE = 1000;
+
+// The plus keeps SQLite walking by rid, where the entity's index would sort every event for each page.
+const readIndexPage = (db, afterRid) =>
+  db.all(
+    `SELECT rid, records.id, starts, concat_ws(' ', data ->> 'title', data ->> 'address',
        (SELECT group_concat(value, ' ') FROM json_each(data, '$.customValues')
         WHERE type NOT IN ('true', 'false'))) AS text
-     FROM records WHERE entity = 'event' AND data ->> 'type' NOT IN ('hours', 'leave') ORDER BY starts DESC`,
-    [],
+     FROM records WHERE rid > ? AND +entity = 'event' AND data ->> 'type' NOT IN ('hours', 'leave')
+     ORDER BY rid LIMIT ${INDEX_PAGE}`,
+    [afterRid],
   );
-  return rows.map(({ id, text }) => ({ id, text: foldText(text) }));
+
+/**
+ * `{ id, text }` for all work, newest first. SQLite cannot ignore accents, so searches run on this.
+ * It is read in pages, so that other reads and saves get their turn meanwhile.
+ */
+export async function loadEventSearchIndex(replica) {
+  const entries = [];
+  let page = await replica.read(readIndexPage, 0);
+  while (page.length > 0) {
+    for (const { id, starts, text } of page) entries.push({ id, starts, text: foldText(text) });
+    page = await replica.read(readIndexPage, page.at(-1).rid);
+  }
+  return entries.sort((a, b) => b.starts - a.starts);
 }
 
 const latestOnUnit = (db, entity, unitId, limit, condition) =>

@@ -4,13 +4,13 @@ import useViewer from "../../hooks/store/useViewer";
 import PickerField from "../common/PickerField";
 import CreateRecordSheet from "./CreateRecordSheet";
 
-/** A PickerField in which a lead can type a new name and create that record, starting from `preset`. */
+/** A PickerField in which a lead can type a new name and create an `entity`, starting from `preset`. */
 export default function CreatablePicker({ entity, preset, onCreated, ...picker }) {
   const { user } = useViewer();
   const [name, setName] = useState(null);
   return (
     <>
-      <PickerField {...picker} onCreate={isPlanner(user) ? setName : undefined} />
+      <PickerField {...picker} onCreate={entity && isPlanner(user) ? setName : undefined} />
       {name === null ? null : (
         <CreateRecordSheet
           entity={entity}

@@ -1,4 +1,4 @@
-import { isAssignable, isPartner, isPlanner } from "@fieldplan/domain";
+import { addedTo, isAssignable, isPartner, isPlanner, unique } from "@fieldplan/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import useQuickSave from "../../hooks/catalogue/useQuickSave";
@@ -18,6 +18,7 @@ export default function ProjectMembers({ project: { id, memberIds } }) {
   const { data: users, byId } = useRecords("user");
   const save = useQuickSave("project", id);
   const [chosen, setChosen] = useState(null);
+  const [opened, setOpened] = useState([]);
   const members = memberIds.map((memberId) => byId.get(memberId)).filter(Boolean);
   const partnerChip = { text: t("project.partner"), tone: "violet" };
   const options = () =>
@@ -30,15 +31,23 @@ export default function ProjectMembers({ project: { id, memberIds } }) {
       }))
       .sort((a, b) => a.label.localeCompare(b.label));
 
+  function manage() {
+    setOpened(memberIds);
+    setChosen(memberIds);
+  }
+
+  /** Applies only what was ticked, so that a colleague's change meanwhile stays. */
   async function finish() {
     setChosen(null);
-    await save({ memberIds: chosen });
+    const removed = addedTo(chosen, opened);
+    const kept = memberIds.filter((memberId) => !removed.includes(memberId));
+    await save({ memberIds: unique([...kept, ...addedTo(opened, chosen)]) });
   }
 
   return (
     <Section
       title={t("project.members")}
-      action={isPlanner(user) && { label: t("project.manage"), onPress: () => setChosen(memberIds) }}
+      action={isPlanner(user) && { label: t("project.manage"), onPress: manage }}
     >
       <Paged items={members} emptyText={t("project.noMembers")}>
         {(page) => (

@@ -31,7 +31,7 @@ export default function RecordHero({ record, subtitle, actions }) {
       {buttons.length > 0 ? (
         <View style={styles.actions}>
           {buttons.map((action) => (
-            <Button key={action.label} compact pill variant="onHero" {...action} />
+            <Button key={action.label} compact pill variant="onHero" style={styles.action} {...action} />
           ))}
         </View>
       ) : null}
@@ -41,4 +41,5 @@ export default function RecordHero({ record, subtitle, actions }) {
 
 const useStyles = themedStyles(({ space }) => ({
   actions: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  action: { flexGrow: 1, maxWidth: 320 },
 }));

@@ -1,6 +1,6 @@
 import { isRefusedState } from "@fieldplan/domain";
 import useAvailabilityPicker from "../../hooks/planning/useAvailabilityPicker";
-import PickerField from "../common/PickerField";
+import CreatablePicker from "../catalogue/CreatablePicker";
 
 /** A PickerField for a job's `field` that says who or what is free, and warns about a doubtful choice. */
 export default function AvailabilityField({ field, job, hint, ...rest }) {
@@ -10,5 +10,5 @@ export default function AvailabilityField({ field, job, hint, ...rest }) {
     .filter((option) => chosen.includes(option.id) && option.chip && option.state !== "free")
     .filter((option) => !(rest.error && isRefusedState(option)))
     .map(({ label, chip }) => `${label}: ${chip.text}`);
-  return <PickerField {...rest} {...picker} hint={warnings.join(" · ") || hint} />;
+  return <CreatablePicker {...rest} {...picker} hint={warnings.join(" · ") || hint} />;
 }

@@ -1,5 +1,5 @@
 import { foldText, groupBy, searchTextOf } from "@fieldplan/domain";
-import { readEventSearchIndex } from "@fieldplan/replica";
+import { loadEventSearchIndex } from "@fieldplan/replica";
 import { useMemo } from "react";
 import useLiveQuery from "../store/useLiveQuery";
 import useRecords from "../store/useRecords";
@@ -28,10 +28,8 @@ export default function useCatalogue() {
   }, [resources, project, customer]);
   // The events are many, so they are read last and the lists do not wait for them.
   const ready = groups !== null;
-  const events = useLiveQuery(
-    ["event"],
-    (replica) => (ready ? replica.read(readEventSearchIndex) : undefined),
-    [ready],
-  );
+  const events = useLiveQuery(["event"], (replica) => (ready ? loadEventSearchIndex(replica) : undefined), [
+    ready,
+  ]);
   return { groups, events: events.data };
 }

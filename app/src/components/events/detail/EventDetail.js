@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import useEventActions from "../../../hooks/events/useEventActions";
 import useViewer from "../../../hooks/store/useViewer";
+import NextServiceOffer from "../../catalogue/NextServiceOffer";
 import ActionMenu from "../../common/ActionMenu";
 import Button from "../../common/Button";
 import Screen from "../../common/Screen";
@@ -39,6 +40,7 @@ export default function EventDetail({ event }) {
     <Screen back title={t("event")} actions={[edit, more]} footer={footer}>
       <EventHero event={shown} />
       <EventNotices event={event} />
+      <NextServiceOffer event={event} />
       <EventFields event={shown} />
       {event.away || isCustomer(user) ? null : <EventHistory event={event} onRestore={restore} />}
       <ActionMenu

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import useRecords from "../../../hooks/store/useRecords";
-import PickerField from "../../common/PickerField";
+import CreatablePicker from "../../catalogue/CreatablePicker";
 import TextField from "../../common/TextField";
 import fieldProps from "./fieldProps";
 import pickerOptions from "./pickerOptions";
@@ -51,24 +51,32 @@ export default function PlaceFields({ form }) {
   return (
     <>
       {form.shows("customerId") ? (
-        <PickerField
+        <CreatablePicker
           {...fieldProps(form, "customerId")}
+          entity="customer"
+          onCreated={(customer) => form.set(withCustomer(customer.id, customer))}
           clearable
           options={customerOptions}
           onChange={(id) => form.set(withCustomer(id))}
         />
       ) : null}
       {form.shows("projectId") && (projects.data.length > 0 || form.shows("customerId")) ? (
-        <PickerField
+        <CreatablePicker
           {...fieldProps(form, "projectId")}
+          entity="project"
+          preset={{ customerId: values.customerId }}
+          onCreated={({ id }) => form.set({ projectId: id })}
           clearable
           options={projectOptions}
           onChange={choose("projectId", projects)}
         />
       ) : null}
       {form.shows("equipmentId") && (unitOptions.length > 0 || form.shows("customerId")) ? (
-        <PickerField
+        <CreatablePicker
           {...fieldProps(form, "equipmentId")}
+          entity="resource"
+          preset={{ customerId: values.customerId }}
+          onCreated={({ id }) => form.set({ equipmentId: id })}
           clearable
           options={unitOptions}
           onChange={choose("equipmentId", resources)}

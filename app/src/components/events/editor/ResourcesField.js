@@ -6,7 +6,14 @@ export default function ResourcesField({ form }) {
   const job = { ...form.values, id: form.id };
   return (
     <>
-      <AvailabilityField {...fieldProps(form, "resourceIds")} multiple field="resourceIds" job={job} />
+      <AvailabilityField
+        {...fieldProps(form, "resourceIds")}
+        multiple
+        field="resourceIds"
+        entity="resource"
+        onCreated={({ id }) => form.set({ resourceIds: [...job.resourceIds, id] })}
+        job={job}
+      />
       <WayOut job={job} problems={form.problems} onFix={form.set} />
     </>
   );
