@@ -1,3 +1,4 @@
+import { bindingsOf } from "@fieldplan/replica/node";
 import Database from "better-sqlite3";
 
 const databases = new Map();
@@ -6,11 +7,12 @@ const databases = new Map();
 export async function openDatabaseAsync(name) {
   if (!databases.has(name)) databases.set(name, new Database(":memory:"));
   const database = databases.get(name);
-  function execute(sql, params) {
+  function execute(sql, params = []) {
     const statement = database.prepare(sql);
-    if (!statement.reader) return { rows: [], changes: statement.run(params).changes };
+    const bindings = bindingsOf(sql, params);
+    if (!statement.reader) return { rows: [], changes: statement.run(...bindings).changes };
     // Copied, so that rows are objects of Jest's sandbox and not of the native module's realm.
-    return { rows: Array.from(statement.all(params), (row) => ({ ...row })), changes: 0 };
+    return { rows: Array.from(statement.all(...bindings), (row) => ({ ...row })), changes: 0 };
   }
   return {
     execAsync: async (sql) => void database.exec(sql),

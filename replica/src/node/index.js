@@ -2,7 +2,7 @@
 import Database from "better-sqlite3";
 
 // better-sqlite3 treats `?1` as a name, where expo-sqlite binds it by position.
-const bindingsOf = (sql, params) =>
+export const bindingsOf = (sql, params) =>
   sql.includes("?1") ? [Object.fromEntries(params.map((value, index) => [index + 1, value]))] : params;
 
 export function openNodeDatabase(path = ":memory:") {
