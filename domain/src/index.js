@@ -8,6 +8,7 @@ export * from "./changes/history.js";
 export * from "./changes/judge.js";
 export * from "./changes/provenance.js";
 export * from "./changes/units.js";
+export * from "./conversations.js";
 export * from "./customValues.js";
 export * from "./directory.js";
 export { canRemoveMembers, directConversationId, isDirect } from "./entities/conversation.js";

@@ -26,6 +26,7 @@ export default function TextField({
   onBlur,
   style,
   boxStyle,
+  inputStyle,
   ...rest
 }) {
   const { t } = useTranslation();
@@ -66,7 +67,7 @@ export default function TextField({
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
           keyboardAppearance={scheme}
-          style={[styles.input, multiline && styles.multiline]}
+          style={[styles.input, multiline && styles.multiline, inputStyle]}
           {...rest}
         />
         {secure ? (
