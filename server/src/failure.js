@@ -14,6 +14,7 @@ const FAILURES = {
   history_changed: [409, "The server was restored from a backup. Download again before sending changes."],
   too_large: [413, "The request is too large."],
   too_many_attempts: [429, "Too many failed attempts. Try again in a few minutes."],
+  slow_down: [429, "Too many messages at once. Send the rest in a moment."],
   internal: [500, "The server could not complete the request."],
 };
 

@@ -4,6 +4,7 @@ import { Failure } from "../failure.js";
 import { applyChange, refusal } from "./applyChange.js";
 import { writeCompany } from "./companyWrite.js";
 import { decodeCursor, encodeCursor, isFromOurPast, markAt } from "./cursor.js";
+import { paceMessages } from "./messagePace.js";
 import { recordSeenBy, viewerIn } from "./viewers.js";
 
 const isId = (value) => typeof value === "string" && fieldKinds.ID_PATTERN.test(value);
@@ -105,6 +106,7 @@ export async function push(store, caller, body) {
   if (Number.isNaN(sentAt))
     throw new Failure("invalid", { field: "sentAt", message: "sentAt must be an instant." });
   const cursor = typeof cursorText === "string" ? decodeCursor(cursorText) : null;
+  paceMessages(store, caller, changes);
 
   const work = async (ledger) => {
     if (cursorText && !(await isFromOurPast(ledger.queries, caller.companyKey, cursor)))

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import themedStyles from "../../assets/theme/themedStyles";
 import EmptyState from "../../components/common/EmptyState";
 import Fab from "../../components/common/Fab";
@@ -11,7 +12,6 @@ import OfflineStrip from "../../components/messages/OfflineStrip";
 import StartSheet from "../../components/messages/StartSheet";
 import Thread from "../../components/messages/Thread";
 import useLayout from "../../hooks/common/useLayout";
-import { View } from "react-native";
 
 export default function MessagesScreen({ navigation, route }) {
   const { t } = useTranslation("messages");
