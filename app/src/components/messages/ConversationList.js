@@ -1,10 +1,11 @@
 import { foldText } from "@fieldplan/domain";
-import { MOST_HITS, failedMessages, searchMessages } from "@fieldplan/replica";
+import { MOST_HITS, failedMessages } from "@fieldplan/replica";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 import themedStyles from "../../assets/theme/themedStyles";
 import useConversations from "../../hooks/messages/useConversations";
 import { DRAFT_PREFIX, draftKeyOf } from "../../hooks/messages/useDraft";
+import useMessageHits from "../../hooks/messages/useMessageHits";
 import useWording from "../../hooks/messages/useWording";
 import useLiveQuery from "../../hooks/store/useLiveQuery";
 import AppText from "../common/AppText";
@@ -36,12 +37,7 @@ export default function ConversationList({ query, chosen, onOpen }) {
   const summaries = useConversations();
   const { data: drafts } = useLiveQuery(["draft"], (replica) => replica.drafts(DRAFT_PREFIX));
   const { data: failed } = useLiveQuery(["refusal"], (replica) => replica.read(failedMessages));
-  const { data: hits = [], loading } = useLiveQuery(
-    ["message"],
-    (replica) => replica.read(searchMessages, query),
-    [query],
-    { keepPrevious: true },
-  );
+  const { hits, loading } = useMessageHits(query);
   if (!summaries) return null;
 
   const renderItem = ({ item }) => {

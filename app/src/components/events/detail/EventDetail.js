@@ -8,6 +8,7 @@ import NextServiceOffer from "../../catalogue/NextServiceOffer";
 import ActionMenu from "../../common/ActionMenu";
 import Button from "../../common/Button";
 import Screen from "../../common/Screen";
+import WorkMessaging from "../../messages/WorkMessaging";
 import EventFields from "./EventFields";
 import EventHero from "./EventHero";
 import EventHistory from "./EventHistory";
@@ -42,6 +43,7 @@ export default function EventDetail({ event }) {
       <EventNotices event={event} />
       <NextServiceOffer event={event} />
       <EventFields event={shown} />
+      {event.away ? null : <WorkMessaging entity="event" record={event} />}
       {event.away || isCustomer(user) ? null : <EventHistory event={event} onRestore={restore} />}
       <ActionMenu
         visible={menuOpen}
