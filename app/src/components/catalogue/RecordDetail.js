@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import useRecord from "../../hooks/store/useRecord";
 import useViewer from "../../hooks/store/useViewer";
 import Screen from "../common/Screen";
+import WorkMessaging from "../messages/WorkMessaging";
 import CustomerBody from "./CustomerBody";
 import { ROUTES, groupOf } from "./kinds";
 import ProjectBody from "./ProjectBody";
@@ -31,6 +32,7 @@ export default function RecordDetail({ entity, id, back }) {
       actions={[canEdit && { icon: "create-outline", label: t("edit"), onPress: edit }]}
     >
       <Body record={record} />
+      {entity === "customer" ? null : <WorkMessaging entity={entity} record={record} />}
     </Screen>
   );
 }
