@@ -16,6 +16,7 @@ export default function DateField({
   disabled,
   clearable,
   placeholder,
+  format,
   style,
   ...calendar
 }) {
@@ -29,7 +30,7 @@ export default function DateField({
     <Field label={label} error={error} hint={hint} style={style}>
       <FieldButton
         label={label}
-        text={value && formatDay(value, t("calendar.dayFormat"))}
+        text={value && formatDay(value, format ?? t("calendar.dayFormat"))}
         placeholder={placeholder}
         icon="calendar-outline"
         error={error}

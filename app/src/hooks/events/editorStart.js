@@ -4,6 +4,7 @@ import {
   copyOfEvent,
   newEventValues,
   pick,
+  presetFields,
   readFields,
   toInstant,
   withFields,
@@ -53,12 +54,25 @@ function readPrefill(text) {
   }
 }
 
+async function withCustomerAddress(replica, fields) {
+  const customerId = presetFields(replica.status.user).customerId ?? fields.customerId;
+  const customer = "address" in fields ? null : await replica.get("customer", customerId);
+  return customer?.address ? { ...fields, ...pick(customer, ["address", "lat", "lng"]) } : fields;
+}
+
 async function creating(replica, { prefill, draftKey: chosenKey }, blank) {
   const drafts = [...(await replica.drafts(NEW_DRAFTS))].map(([key, draft]) => ({ key, ...draft }));
   const draft = drafts.findLast((other) => (chosenKey ? other.key === chosenKey : other.prefill === prefill));
   const id = draft?.key.slice(NEW_DRAFTS.length) ?? replica.newId();
   const otherDrafts = drafts.filter((other) => other !== draft);
-  return { id, initial: blank(readPrefill(prefill)), prefill, draftKey: NEW_DRAFTS + id, draft, otherDrafts };
+  return {
+    id,
+    initial: blank(await withCustomerAddress(replica, readPrefill(prefill))),
+    prefill,
+    draftKey: NEW_DRAFTS + id,
+    draft,
+    otherDrafts,
+  };
 }
 
 /**

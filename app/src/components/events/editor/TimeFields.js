@@ -13,6 +13,8 @@ import {
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import themedStyles from "../../../assets/theme/themedStyles";
+import useLayout from "../../../hooks/common/useLayout";
+import useReplica from "../../../hooks/store/useReplica";
 import useViewer from "../../../hooks/store/useViewer";
 import AppText from "../../common/AppText";
 import DateField from "../../common/DateField";
@@ -26,6 +28,10 @@ function Moment({ form, field, day, onDay, onTime }) {
   const { t } = useTranslation("events");
   const { zone } = useViewer();
   const styles = useStyles();
+  const { isWide } = useLayout();
+  // Beside a time, a phone has room for the weekday or the year.
+  const isThisYear = day.slice(0, 4) === dayOf(useReplica().now(), zone).slice(0, 4);
+  const shortFormat = t(isThisYear ? "editor.dayThisYear" : "editor.dayOtherYear");
   const disabled = form.locks(field);
   return (
     <Field error={form.errors[field]}>
@@ -33,6 +39,7 @@ function Moment({ form, field, day, onDay, onTime }) {
         <DateField
           label={t(`editor.${field}Date`)}
           value={day}
+          format={isWide || form.values.allDay ? undefined : shortFormat}
           onChange={onDay}
           disabled={disabled}
           style={styles.day}
