@@ -51,7 +51,9 @@ function fitInto(mostLanes, { blocks, laneEnds }) {
 export function layOutDay(events, day, zone, mostLanes) {
   const span = spanOfDays(day, 1, zone);
   const touching = events.filter((event) => overlaps(event, span));
-  const fillsDay = (event) => event.allDay || (event.start <= span.start && event.end >= span.end);
+  // Logged hours cover the day's jobs, and in the grid would squeeze every one of them.
+  const fillsDay = (event) =>
+    event.allDay || event.type === "hours" || (event.start <= span.start && event.end >= span.end);
   const timed = touching
     .filter((event) => !fillsDay(event))
     .map((event) => blockOf(event, span, zone))
