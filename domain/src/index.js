@@ -28,6 +28,7 @@ export * from "./events/schedule.js";
 export * from "./events/series.js";
 export { whyUnbookable } from "./events/reservations.js";
 export { SLIP_FIELDS, asSigned, canHaveSlip, isSigned, signingOf } from "./events/slip.js";
+export * from "./events/timesheet.js";
 export * as fieldKinds from "./fieldKinds.js";
 export * from "./imports/plan.js";
 export * from "./limits.js";
