@@ -80,6 +80,8 @@ export const PROBLEM_TEXTS = {
   import_choice: "“{{text}}” is not one of: {{choices}}.",
   import_customer: "“{{text}}” is not the reference or name of exactly one customer. Import customers first.",
   import_ambiguous: "Several records match “{{name}}”. Give each a reference of its own.",
+  import_deactivates:
+    "Deactivating wipes devices, so an import cannot do it. Deactivate this user in Admin first.",
   import_repeated: "This is the same record as row {{row}}. Remove one of them.",
 
   bad_members: "A conversation needs you and at least one other person.",

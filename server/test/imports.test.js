@@ -36,7 +36,7 @@ test("a spreadsheet's byte order mark, title, semicolons and blank rows change n
   const { run } = await scene(t);
   await run("customers", "name,address,lat\nMill Bakery,2 Mill Lane,53.8\n");
   const saved =
-    "\uFEFFCustomers, June\r\n\r\n NAME ;Address;Latitude\r\n;;\r\nMill Bakery;2 Mill Lane;53,8\r\n";
+    "\uFEFFCustomers, June\r\n\r\n NAME ;Address;Latitude\r\n;;\r\nMill\u00A0Bakery;2 Mill Lane;5,38E+01\r\n";
   assert.deepEqual(countsOf(await run("customers", saved)), [0, 0, 1]);
 });
 
@@ -58,6 +58,7 @@ test("a bad file is refused whole, with the row and the cause", async (t) => {
     ["customers", 'name,city\nA,Lyon\n"B,Paris', /Row 3: A quotation mark/],
     ["customers", "id,name\n1,A\n1,B", /Row 3: This is the same record as row 2/],
     ["customers", Buffer.from("name\nCafé", "latin1").toString(), /CSV UTF-8/],
+    ["users", "email,name,active\nadmin@example.com,A,no", /Row 2, active: Deactivating wipes/],
     ["resources", "name,type\nVan 1,boat", /Row 2, type: “boat” is not one of/],
     ["resources", "name,type,next service\nVan 1,van,01/02/2031", /Row 2, next service: .* year first/],
     [

@@ -26,7 +26,8 @@ export class CellReader {
   }
 
   number(column) {
-    const parse = (text) => (/^[+-]?\d+([.,]\d+)?$/.test(text) ? Number(text.replace(",", ".")) : undefined);
+    const parse = (text) =>
+      /^[+-]?\d+([.,]\d+)?(e[+-]?\d+)?$/i.test(text) ? Number(text.replace(",", ".")) : undefined;
     return this.#read(column, parse, "import_number");
   }
 

@@ -54,7 +54,8 @@ export function planImport(kind, text, records, newId) {
   const steps = [];
   let unchanged = 0;
   for (const { row, fields } of entries) {
-    const { record, problem } = match({ row, fields });
+    const { record, problem: mismatch } = match({ row, fields });
+    const problem = mismatch ?? (record && sheet.checkUpdate?.(record, fields));
     const changed = Object.entries(fields).filter(([field, value]) => !sameValue(value, record?.[field]));
     if (problem) report(row, problem);
     else if (changed.length === 0) unchanged += 1;

@@ -2,6 +2,7 @@
 // cells into fields with the help of a CellReader. A row is matched by its `key`, or else by its `name`, and
 // namesakes are told apart by their `detail`.
 import { RESOURCE_KINDS, RESOURCE_STATUSES } from "../entities/resource.js";
+import { invalid } from "../problems.js";
 import { ROLES } from "../roles.js";
 
 const words = (text) => text.split(" ");
@@ -107,6 +108,9 @@ const users = {
   key: "email",
   name: "displayName",
   whenNew: { role: "employee" },
+  // Deactivating wipes devices, so it is done where their last sync is shown.
+  checkUpdate: (record, { active }) =>
+    record.active && active === false ? invalid("active", "import_deactivates") : null,
   fieldsOf: ({ email, displayName, firstName, lastName, phone, skills }, read) => ({
     email,
     phone,

@@ -15,7 +15,7 @@ const cellText = (cell = "") => {
     .normalize("NFC")
     .trim()
     .split("\n")
-    .map((line) => line.trim())
+    .map((line) => line.replace(/[\s\p{Cc}]+/gu, " ").trim())
     .filter(Boolean)
     .join(", ");
   return NO_VALUE.test(text) ? "" : text;

@@ -55,5 +55,5 @@ export default function PeriodPicker({ periods, value, onChange, error }) {
 
 const useStyles = themedStyles(({ space }) => ({
   row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  day: { flexGrow: 1, flexBasis: 150 },
+  day: { flexGrow: 1, flexBasis: 200 },
 }));
