@@ -14,6 +14,8 @@ function claimOf(event) {
  */
 export class Occupancy {
   #blocks = new Map();
+  /** For each block, the latest end up to it. That only rises, so it can be searched by halves. */
+  #reaches = new Map();
 
   constructor(events = [], hiddenBusy = []) {
     for (const event of events) {
@@ -23,7 +25,13 @@ export class Occupancy {
     }
     for (const { id, start, end, resourceIds, userId } of hiddenBusy)
       this.#add(userId ? [userId] : resourceIds, { id, start, end, claim: userId ? "leave" : "work" });
-    for (const blocks of this.#blocks.values()) blocks.sort(byStart);
+    for (const [id, blocks] of this.#blocks) {
+      let reach = "";
+      this.#reaches.set(
+        id,
+        blocks.sort(byStart).map(({ end }) => (reach = end > reach ? end : reach)),
+      );
+    }
   }
 
   #add(holderIds, block) {
@@ -36,8 +44,21 @@ export class Occupancy {
   blocksOf = (holderId) => this.#blocks.get(holderId) ?? [];
 
   /** What claims the holder during `span`. An event that is passed as the span is not in its own way. */
-  claimsDuring = (holderId, span) =>
-    this.blocksOf(holderId).filter((block) => block.claim && block.id !== span.id && overlaps(block, span));
+  claimsDuring(holderId, span) {
+    const [blocks, reaches] = [this.blocksOf(holderId), this.#reaches.get(holderId)];
+    let [low, high] = [0, blocks.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (reaches[middle] > span.start) high = middle;
+      else low = middle + 1;
+    }
+    const claims = [];
+    for (let index = low; index < blocks.length && blocks[index].start < span.end; index++) {
+      const block = blocks[index];
+      if (block.claim && block.id !== span.id && overlaps(block, span)) claims.push(block);
+    }
+    return claims;
+  }
 
   isFree = (holderId, span) => this.claimsDuring(holderId, span).length === 0;
 

@@ -1,4 +1,4 @@
-import { pick, sameValue } from "@fieldplan/domain";
+import { ENTITIES, pick, touchedFields } from "@fieldplan/domain";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { problemText } from "../../helpers/problems";
@@ -17,9 +17,10 @@ export default function useChangeJob() {
   const replica = useReplica();
   return useCallback(
     async (event, wanted, summary) => {
-      const changed = Object.keys(wanted).filter((field) => !sameValue(wanted[field], event[field]));
+      const fields = touchedFields(ENTITIES.get("event"), event, { ...event, ...wanted });
+      const changed = Object.keys(fields);
       if (changed.length === 0) return false;
-      const { problems } = await replica.save("event", event.id, pick(wanted, changed));
+      const { problems } = await replica.save("event", event.id, fields);
       if (problems) {
         showRefusal(t("change.refused"), problems);
         return false;
