@@ -1,5 +1,6 @@
 import { isCancelled, isCustomer } from "@fieldplan/domain";
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import themedStyles from "../../assets/theme/themedStyles";
@@ -18,7 +19,7 @@ const namesOf = (ids, { byId }, field) =>
     .join(", ");
 
 /** An event in a list. It opens the event, unless `onPress` says otherwise. */
-export default function EventCard({ event, showDay, onPress, style }) {
+function EventCard({ event, showDay, onPress, style }) {
   const { t } = useTranslation("schedule");
   const styles = useStyles();
   const navigation = useNavigation();
@@ -69,6 +70,8 @@ export default function EventCard({ event, showDay, onPress, style }) {
     </Card>
   );
 }
+
+export default memo(EventCard);
 
 const useStyles = themedStyles(({ space }) => ({
   card: { gap: space.xs },

@@ -10,7 +10,9 @@ export default function EventList({ events, error, header, showDay, onEndReached
     <FlatList
       data={events}
       renderItem={({ item }) => <EventCard event={item} showDay={showDay} />}
-      initialNumToRender={8}
+      initialNumToRender={5}
+      maxToRenderPerBatch={5}
+      windowSize={7}
       onEndReached={onEndReached}
       ListHeaderComponent={header}
       ListEmptyComponent={events || error ? <NoEvents error={error} /> : null}

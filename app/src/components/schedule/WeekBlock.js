@@ -7,8 +7,24 @@ import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
 
-/** An event on the week's grid, with up to `lines` lines of its title. `roomy` adds its time. */
-export default function WeekBlock({ event, lines = 1, roomy, style }) {
+const LINE_HEIGHT = 12;
+
+/** Lays one line of text down a block of this height, where across it only two letters would fit. */
+const downwards = (height) => ({
+  position: "absolute",
+  top: 2,
+  left: LINE_HEIGHT + 3,
+  width: height - 6,
+  maxWidth: height,
+  transformOrigin: "left top",
+  transform: [{ rotate: "90deg" }],
+});
+
+/**
+ * An event on the week's grid, with up to `lines` lines of its title. `roomy` adds its time, and
+ * `narrowHeight` is the height of a block that is too narrow for words.
+ */
+export default function WeekBlock({ event, lines = 1, roomy, narrowHeight, style }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { tones } = useTheme();
@@ -29,12 +45,16 @@ export default function WeekBlock({ event, lines = 1, roomy, style }) {
       <AppText
         variant="chip"
         color={text}
-        numberOfLines={lines}
+        numberOfLines={narrowHeight ? 1 : lines}
         maxFontSizeMultiplier={1.3}
-        style={[!roomy && styles.small, isCancelled(event) && styles.struck]}
+        style={[
+          !roomy && styles.small,
+          narrowHeight && downwards(narrowHeight),
+          isCancelled(event) && styles.struck,
+        ]}
       >
         {mark ? <Icon name={mark.icon} size={11} color={text} /> : null}
-        {title}
+        {mark ? ` ${title}` : title}
       </AppText>
       {roomy && lines > 1 ? (
         <AppText variant="caption" color={text} numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -56,6 +76,6 @@ const useStyles = themedStyles(({ colors, fonts, space }) => ({
     overflow: "hidden",
   },
   roomy: { paddingHorizontal: space.xs, borderLeftWidth: 3 },
-  small: { fontSize: 10, lineHeight: 12, fontFamily: fonts.semibold },
+  small: { fontSize: 10, lineHeight: LINE_HEIGHT, fontFamily: fonts.semibold },
   struck: { textDecorationLine: "line-through" },
 }));

@@ -30,7 +30,17 @@ export default function WeekColumn({ day, blocks, nowMinute, roomy, onOpenDay })
     ];
     if (more) return <WeekOverflow key={from} count={more} day={day} onOpenDay={onOpenDay} style={place} />;
     const lines = Math.max(1, Math.floor(roomy ? (height - 20) / 16 : (height - 4) / 12));
-    return <WeekBlock key={event.id} event={event} lines={lines} roomy={roomy} style={place} />;
+    const narrowHeight = !roomy && lanes > 1 ? height : null;
+    return (
+      <WeekBlock
+        key={event.id}
+        event={event}
+        lines={lines}
+        roomy={roomy}
+        narrowHeight={narrowHeight}
+        style={place}
+      />
+    );
   }
 
   return (
