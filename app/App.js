@@ -1,6 +1,8 @@
 import { useState } from "react";
 import { Provider } from "react-redux";
 import UiProviders from "./src/components/common/UiProviders";
+import CrashBoundary from "./src/components/fieldwork/CrashBoundary";
+import PhotoRecovery from "./src/components/fieldwork/PhotoRecovery";
 import ConflictToasts from "./src/components/sync/ConflictToasts";
 import { ReplicaContext } from "./src/hooks/store/useReplica";
 import useStartup from "./src/hooks/store/useStartup";
@@ -15,7 +17,8 @@ export default function App() {
     <Provider store={store}>
       <ReplicaContext value={replica}>
         <UiProviders>
-          {replica ? <RootNavigator /> : <StartupScreen obstacle={obstacle} />}
+          <CrashBoundary>{replica ? <RootNavigator /> : <StartupScreen obstacle={obstacle} />}</CrashBoundary>
+          {replica ? <PhotoRecovery /> : null}
           {replica ? <ConflictToasts /> : null}
         </UiProviders>
       </ReplicaContext>

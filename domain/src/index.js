@@ -19,6 +19,7 @@ export { readMarkId } from "./entities/readMark.js";
 export { RESOURCE_KINDS, RESOURCE_STATUSES, settableResourceStatuses } from "./entities/resource.js";
 export * from "./events/busy.js";
 export * from "./events/form.js";
+export * from "./events/followUps.js";
 export * from "./events/kinds.js";
 export { canDecideLeave } from "./events/leave.js";
 export { LOOKUP } from "./events/lookups.js";

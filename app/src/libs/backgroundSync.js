@@ -9,6 +9,7 @@ const INTERVAL_MINUTES = 15;
 TaskManager.defineTask(TASK, async () => {
   const replica = await getReplica();
   await replica.sync();
+  await replica.media.transfer();
   const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
   return replica.status.online === false ? Failed : Success;
 });

@@ -4,6 +4,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { toNavigationTheme } from "../assets/theme/libraryThemes";
 import useTheme from "../assets/theme/useTheme";
+import { withCrashBoundary } from "../components/fieldwork/CrashBoundary";
 import linkingFor from "./linking";
 import { navigationRef, TABS } from "./navigationRef";
 import TabNavigator from "./TabNavigator";
@@ -30,7 +31,7 @@ export default function MainNavigator({ routes, user }) {
       linking={linking}
       documentTitle={{ formatter }}
     >
-      <Stack.Navigator screenOptions={OWN_HEADERS}>
+      <Stack.Navigator screenOptions={OWN_HEADERS} screenLayout={withCrashBoundary}>
         <Stack.Screen name={TABS}>{() => <TabNavigator tabs={mine.tabs} />}</Stack.Screen>
         {mine.screens.map(({ name, getComponent, getId, options }) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} getId={getId} options={options} />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { CoveredEdges } from "../components/common/ScreenEdges";
+import CrashBoundary from "../components/fieldwork/CrashBoundary";
 import useLayout from "../hooks/common/useLayout";
 import TabBar from "./TabBar";
 import TabScene from "./TabScene";
@@ -8,7 +9,11 @@ import TabScene from "./TabScene";
 const Tabs = createBottomTabNavigator();
 const BESIDE_RAIL = { left: 0 };
 const ABOVE_BAR = { bottom: 0 };
-const inScene = ({ children }) => <TabScene>{children}</TabScene>;
+const inScene = ({ children }) => (
+  <TabScene>
+    <CrashBoundary>{children}</CrashBoundary>
+  </TabScene>
+);
 
 export default function TabNavigator({ tabs }) {
   const { t } = useTranslation();

@@ -5,8 +5,10 @@ import { randomUUID } from "node:crypto";
 import { Linking } from "react-native";
 import App from "../../App";
 import { openDatabase } from "../../src/libs/database";
+import { files } from "../../src/libs/files";
 import { getReplica } from "../../src/libs/replica";
 import { vault } from "../../src/libs/vault";
+import { disk } from "./expoFileSystem";
 import { keychain } from "./expoSecureStore";
 import { forgetDatabases } from "./expoSqlite";
 
@@ -16,6 +18,7 @@ const cleanups = [];
 afterEach(async () => {
   for (const cleanup of cleanups.splice(0)) await cleanup();
   keychain.clear();
+  disk.files.clear();
   forgetDatabases();
   await AsyncStorage.clear();
 });
@@ -39,7 +42,12 @@ export async function renderApp(user, { path } = {}) {
   const link = await backend.openLink();
 
   async function launch(prepare) {
-    device.replica = await backend.openReplica({ database: await openDatabase(), vault, newId: randomUUID });
+    device.replica = await backend.openReplica({
+      database: await openDatabase(),
+      vault,
+      files,
+      newId: randomUUID,
+    });
     await prepare?.(device.replica);
     getReplica.mockResolvedValue(device.replica);
     Linking.getInitialURL.mockResolvedValue(path ? `fieldplan://${path}` : null);

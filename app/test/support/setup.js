@@ -19,9 +19,11 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("expo-file-system", () => require("./expoFileSystem"));
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
   // The real one reads the scheme from a manifest that only a build has.

@@ -47,6 +47,10 @@ export async function followSave(tx, changes, records, { refusalId, newId }) {
     if (entity === "event" && op === "delete")
       await changeMedia(tx, "DELETE FROM media WHERE event_id = ?", [id]);
 
+  // A partial report leaves its item in "Couldn't sync", but still takes the pictures.
+  for (const [index, { isPartial, fields }] of changes.entries())
+    if (isPartial) await moveTo(tx, fields.sourceEventId, records[index], newId);
+
   const eventId = refusalId && (await refusedEventId(tx, refusalId));
   if (!eventId) return;
   const events = records.filter((record, index) => record && changes[index].entity === "event");

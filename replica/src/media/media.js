@@ -2,7 +2,7 @@ import { LIMITS, canEditEvent, problem, signingOf, toInstant } from "@fieldplan/
 import { ReplicaError } from "../replicaError.js";
 import { isDiskFull } from "../storage/connection.js";
 import { Loop } from "../sync/loop.js";
-import { attachmentsOf, eventsWithUnsentMedia, missingAttachmentIds, storageUsed } from "./queries.js";
+import { attachmentsOf, waitingEventTitles, missingAttachmentIds, storageUsed } from "./queries.js";
 import { changeMedia, putMedia } from "./rows.js";
 import { download, fileNameFor, isInterruption, nextUpload, tidy, upload } from "./transfers.js";
 
@@ -29,7 +29,7 @@ export class Media {
   }
 
   of = (eventIds) => this.replica.read(attachmentsOf, eventIds, this.#uploadingId);
-  eventsWithUnsent = () => this.replica.read(eventsWithUnsentMedia);
+  waitingEventTitles = () => this.replica.read(waitingEventTitles);
   usage = () => this.replica.read(storageUsed);
 
   async #keep(tx, event, { id, kind, bytes }) {

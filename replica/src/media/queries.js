@@ -1,5 +1,5 @@
-import { getRecords, selectRecords } from "../queries/records.js";
-import { UNSENT, selectMedia } from "./rows.js";
+import { selectRecords } from "../queries/records.js";
+import { selectMedia } from "./rows.js";
 
 const TRIES_BEFORE_FAILED = 5;
 
@@ -39,13 +39,10 @@ export async function missingAttachmentIds(db, nowMs) {
   return rows.map(({ id }) => id);
 }
 
-export async function eventsWithUnsentMedia(db) {
-  const rows = await db.all(`SELECT DISTINCT event_id FROM media WHERE ${UNSENT}`, []);
-  return getRecords(
-    db,
-    "event",
-    rows.map((row) => row.event_id),
-  );
+/** The title of each event that has a picture in the upload queue, by its id. */
+export async function waitingEventTitles(db) {
+  const rows = await selectMedia(db, "state = 'pending'");
+  return Object.fromEntries(rows.map(({ eventId, seen }) => [eventId, seen.title]));
 }
 
 /** In bytes. `clearable` is the part of `pictures` that the server also has. */

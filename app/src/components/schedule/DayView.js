@@ -5,6 +5,7 @@ import useLayout from "../../hooks/common/useLayout";
 import useOwnEvents from "../../hooks/schedule/useOwnEvents";
 import Card from "../common/Card";
 import MonthPicker from "../common/MonthPicker";
+import StopsMap from "../fieldwork/StopsMap";
 import EventList from "./EventList";
 
 /** The user's day, under the `upNext` card. A tablet has that card and the month beside the list. */
@@ -12,12 +13,18 @@ export default function DayView({ day, upNext, onDayChange }) {
   const styles = useStyles();
   const { isWide } = useLayout();
   const { data: events, error } = useOwnEvents(day, 1);
-  if (!isWide) return <EventList events={events} error={error} header={upNext} />;
+  const overview = (
+    <>
+      {upNext}
+      <StopsMap events={events ?? []} />
+    </>
+  );
+  if (!isWide) return <EventList events={events} error={error} header={overview} />;
   return (
     <View style={styles.panes}>
       <View style={styles.side}>
         <ScrollView contentContainerStyle={styles.sideContent}>
-          {upNext}
+          {overview}
           <Card padded={false} style={styles.month}>
             <MonthPicker key={monthOf(day)} value={day} onChange={onDayChange} />
           </Card>

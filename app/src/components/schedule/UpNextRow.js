@@ -5,6 +5,7 @@ import themedStyles from "../../assets/theme/themedStyles";
 import useEventSummary from "../../hooks/schedule/useEventSummary";
 import AppText from "../common/AppText";
 import Touchable from "../common/Touchable";
+import NavigateButton from "../fieldwork/NavigateButton";
 
 /** One event of the orange card, under its `heading`: "Now" or "Next event". */
 export default function UpNextRow({ heading, event, compact }) {
@@ -31,6 +32,7 @@ export default function UpNextRow({ heading, event, compact }) {
           </AppText>
         ) : null}
       </Touchable>
+      <NavigateButton event={shown} variant="onHero" compact pill />
     </View>
   );
 }

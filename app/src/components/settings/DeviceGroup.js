@@ -4,6 +4,7 @@ import { fixedServerUrl } from "../../libs/host";
 import Card from "../common/Card";
 import IconRow from "../common/IconRow";
 import Section from "../common/Section";
+import StorageRows from "../fieldwork/StorageRows";
 import SyncNowRow from "./SyncNowRow";
 
 export default function DeviceGroup() {
@@ -13,6 +14,7 @@ export default function DeviceGroup() {
     <Section title={t("data.title")}>
       <Card padded={false}>
         <SyncNowRow />
+        <StorageRows />
         {fixedServerUrl ? null : (
           <IconRow divider icon="server-outline" tone="neutral" label={t("data.server")} value={serverUrl} />
         )}

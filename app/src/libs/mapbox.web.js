@@ -1,0 +1,2 @@
+// The browser shows addresses, and leaves maps to Navigate.
+export const loadMapbox = null;
