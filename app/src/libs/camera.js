@@ -1,17 +1,9 @@
-import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { getPendingResultAsync, launchCameraAsync } from "expo-image-picker";
-import { Platform } from "react-native";
 import base64Bytes from "../helpers/fieldwork/base64Bytes";
+import { discardTemporary } from "./files";
 
 const LONG_EDGE = 2048;
-
-/** The camera and the manipulator leave copies in the cache, which a sign-out would not wipe. */
-function discard(uri) {
-  if (Platform.OS === "web") return URL.revokeObjectURL(uri);
-  const file = new File(uri);
-  if (file.exists) file.delete();
-}
 
 /** An upright JPEG with a long edge of at most 2048 px, as bytes. */
 export async function compress(uri) {
@@ -24,7 +16,8 @@ export async function compress(uri) {
       .resize({ [image.width > image.height ? "width" : "height"]: LONG_EDGE })
       .renderAsync();
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8, base64: true });
-  [saved.uri, uri].forEach(discard);
+  // Copies left in the cache would outlive a sign-out.
+  [saved.uri, uri].forEach(discardTemporary);
   return base64Bytes(saved.base64);
 }
 

@@ -24,3 +24,8 @@ export const openPicture = async (name) => ({ uri: fileNamed(name).uri, release(
 
 /** A printed page on iOS cannot load local files, so it gets the picture inline. */
 export const printableSignature = async (name) => `data:image/png;base64,${await fileNamed(name).base64()}`;
+
+export function discardTemporary(uri) {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}

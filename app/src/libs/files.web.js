@@ -24,3 +24,5 @@ export async function printableSignature(name) {
     reader.readAsDataURL(blob);
   });
 }
+
+export const discardTemporary = (uri) => URL.revokeObjectURL(uri);

@@ -9,6 +9,7 @@ import AppText from "../common/AppText";
 import Banner from "../common/Banner";
 import Button from "../common/Button";
 import Card from "../common/Card";
+import PhotoStrip from "../fieldwork/PhotoStrip";
 import WayOut from "../planning/WayOut";
 
 /** One item of "Couldn't sync": why, what was typed, and the ways out. */
@@ -34,6 +35,7 @@ export default function RefusedItem({ item }) {
             <AppText selectable>{text}</AppText>
           </View>
         ))}
+        {item.entity === "event" && <PhotoStrip eventIds={[item.entityId]} emptyText={null} />}
         {obstacle && <Banner tone="warning" text={problemText(obstacle)} />}
         {retryWith ? (
           <WayOut job={item.record} problems={[obstacle ?? item.problem]} onFix={retryWith} />

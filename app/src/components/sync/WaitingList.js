@@ -6,6 +6,7 @@ import Card from "../common/Card";
 import Chip from "../common/Chip";
 import EmptyState from "../common/EmptyState";
 import IconRow from "../common/IconRow";
+import WaitingPictures from "../fieldwork/WaitingPictures";
 
 const SHOWN = 50;
 
@@ -18,33 +19,38 @@ export default function WaitingList() {
   if (!queued) return null;
   if (queued.length === 0)
     return (
-      <EmptyState
-        compact
-        icon="cloud-done-outline"
-        title={t("waiting.empty")}
-        text={t("waiting.emptyHint")}
-      />
+      <WaitingPictures>
+        <EmptyState
+          compact
+          icon="cloud-done-outline"
+          title={t("waiting.empty")}
+          text={t("waiting.emptyHint")}
+        />
+      </WaitingPictures>
     );
 
   return (
-    <Card padded={false}>
-      {queued.slice(0, SHOWN).map(({ seq, change, seen }, index) => (
-        <IconRow
-          key={seq}
-          icon="time-outline"
-          divider={index > 0}
-          label={labelOf(seen) || t(`entity.${change.entity}`)}
-          detail={formatInstant(change.createdAt, zone)}
-          right={<Chip label={t(`waiting.${kindOf(change)}`)} />}
-        />
-      ))}
-      {queued.length > SHOWN && (
-        <IconRow
-          divider
-          icon="ellipsis-horizontal"
-          label={t("waiting.more", { count: queued.length - SHOWN })}
-        />
-      )}
-    </Card>
+    <>
+      <Card padded={false}>
+        {queued.slice(0, SHOWN).map(({ seq, change, seen }, index) => (
+          <IconRow
+            key={seq}
+            icon="time-outline"
+            divider={index > 0}
+            label={labelOf(seen) || t(`entity.${change.entity}`)}
+            detail={formatInstant(change.createdAt, zone)}
+            right={<Chip label={t(`waiting.${kindOf(change)}`)} />}
+          />
+        ))}
+        {queued.length > SHOWN && (
+          <IconRow
+            divider
+            icon="ellipsis-horizontal"
+            label={t("waiting.more", { count: queued.length - SHOWN })}
+          />
+        )}
+      </Card>
+      <WaitingPictures />
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { asSigned, isCustomer } from "@fieldplan/domain";
+import { asSigned, isCustomer, isWork } from "@fieldplan/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,6 +8,8 @@ import NextServiceOffer from "../../catalogue/NextServiceOffer";
 import ActionMenu from "../../common/ActionMenu";
 import Button from "../../common/Button";
 import Screen from "../../common/Screen";
+import FieldworkSections from "../../fieldwork/FieldworkSections";
+import NavigateButton from "../../fieldwork/NavigateButton";
 import WorkMessaging from "../../messages/WorkMessaging";
 import EventFields from "./EventFields";
 import EventHero from "./EventHero";
@@ -42,7 +44,9 @@ export default function EventDetail({ event }) {
       <EventHero event={shown} />
       <EventNotices event={event} />
       <NextServiceOffer event={event} />
+      {isWork(event) ? <NavigateButton event={event} variant="secondary" compact /> : null}
       <EventFields event={shown} />
+      <FieldworkSections event={event} />
       {event.away ? null : <WorkMessaging entity="event" record={event} />}
       {event.away || isCustomer(user) ? null : <EventHistory event={event} onRestore={restore} />}
       <ActionMenu
