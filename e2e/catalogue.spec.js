@@ -108,6 +108,8 @@ test("offline, a lead sees whether a project is on track, and is warned on closi
   await button(page, /^\W*Heating refit/).click();
   for (const figure of ["On track", "2 of 3", "12.5 of 40 h", "4.5 h"])
     await expect(text(page, figure)).toBeVisible();
+  await page.getByRole("tab", { name: "Photos" }).click();
+  await expect(text(page, /No photos yet/)).toBeVisible();
   await button(page, "Close project").click();
   await expect(text(page, /1 job is still to come/)).toBeVisible();
   await button(page.getByRole("dialog"), "Close project").click();

@@ -11,6 +11,7 @@ import useRecord from "../../hooks/store/useRecord";
 import useViewer from "../../hooks/store/useViewer";
 import PillTabs from "../common/PillTabs";
 import Spinner from "../common/Spinner";
+import PhotoStrip from "../fieldwork/PhotoStrip";
 import EventList from "./EventList";
 import EventsByTime from "./EventsByTime";
 import Facts from "./Facts";
@@ -62,6 +63,7 @@ export default function ProjectBody({ record: project }) {
     { id: "overview", label: t("project.overview") },
     { id: "events", label: t("groups.event") },
     { id: "equipment", label: t("groups.equipment") },
+    { id: "photos", label: t("project.photos") },
     { id: "slips", label: t("project.unsigned"), count: totals?.unsigned.length },
   ];
   return (
@@ -103,6 +105,9 @@ export default function ProjectBody({ record: project }) {
       ) : null}
       {tab === "events" ? <EventsByTime events={events} now={now} /> : null}
       {tab === "equipment" && totals ? <UsedResources ids={totals.resourceIds} /> : null}
+      {tab === "photos" && events ? (
+        <PhotoStrip eventIds={events.map((event) => event.id)} emptyText={t("project.noPhotos")} />
+      ) : null}
       {tab === "slips" ? <EventList events={totals?.unsigned} emptyText={t("project.noUnsigned")} /> : null}
     </>
   );

@@ -19,7 +19,7 @@ export default [
   {
     name: "CustomerDetail",
     path: "customer/:id",
-    getComponent: () => require("../../screens/catalogue/CustomerDetailScreen").default,
+    getComponent: () => require("../../screens/catalogue/CustomerOverviewScreen").default,
   },
   {
     name: "ResourceEditor",

@@ -1,5 +1,5 @@
 import RecordDetail from "../../components/catalogue/RecordDetail";
 
-export default function CustomerDetailScreen({ route }) {
+export default function CustomerOverviewScreen({ route }) {
   return <RecordDetail back entity="customer" id={route.params.id} />;
 }
