@@ -12,6 +12,17 @@ async function send(page, text) {
   await button(page, "Send").click();
 }
 
+async function swipeRight(page, target) {
+  await expect(target).toBeInViewport();
+  const { y, height } = await target.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, x) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints: x ? [{ x, y: y + height / 2 }] : [] });
+  await touch("touchStart", 140);
+  for (let x = 160; x <= 280; x += 20) await touch("touchMove", x);
+  await touch("touchEnd");
+}
+
 test("acceptance 11: a message sent offline is queued, survives a reload and is delivered", async ({
   company,
   device,
@@ -81,6 +92,14 @@ test("a long group thread opens at what is unread or found, and can be managed",
   await expect(page.getByText("Outside the company: Paula Reyes")).toBeVisible();
   await button(page, "Go to the newest message").click();
   await expect(message(page, "Note 200.")).toBeInViewport();
+  await page.mouse.move(180, 300);
+  await expect(async () => {
+    await page.mouse.wheel(0, -1500);
+    await expect(message(page, "Note 130.")).toBeAttached({ timeout: 500 });
+  }).toPass();
+  await button(page, "Go to the newest message").click();
+  await swipeRight(page, message(page, "Note 200."));
+  await button(page, "Cancel reply").click();
   await message(page, "Note 200.").getByText("Note 200.").click({ delay: 900 });
   await button(page, "Reply").click();
   await composer(page).fill("Half a thought");
