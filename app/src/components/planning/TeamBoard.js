@@ -64,7 +64,7 @@ export default function TeamBoard({ day }) {
           />
         ) : null}
       </ScrollView>
-      <View style={[styles.fill, styles.board]} onLayout={measure}>
+      <View testID="team-board" style={[styles.fill, styles.board]} onLayout={measure}>
         {board?.rows.length === 0 ? (
           <EmptyState icon="car-outline" title={t("board.empty")} text={t("board.emptyHint")} />
         ) : null}
