@@ -8,9 +8,13 @@ import { openDatabase } from "../../src/libs/database";
 import { files } from "../../src/libs/files";
 import { getReplica } from "../../src/libs/replica";
 import { vault } from "../../src/libs/vault";
+import routes from "../../src/navigators/routes";
 import { disk } from "./expoFileSystem";
 import { keychain } from "./expoSecureStore";
 import { forgetDatabases } from "./expoSqlite";
+
+// Screens load lazily. Compiling them on a cold cache must not count against a test's wait.
+for (const { getComponent } of routes) getComponent();
 
 const { backend } = globalThis;
 const cleanups = [];
