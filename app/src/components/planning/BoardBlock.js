@@ -13,6 +13,7 @@ import Touchable from "../common/Touchable";
 import { LANE_HEIGHT, ROW_PADDING } from "./boardLayout";
 
 const GRIP_WIDTH = 22;
+const ROOM_FOR_TWO_TIMES = 100;
 
 function titleOf({ event, claim }, t) {
   if (event?.title) return event.title;
@@ -43,7 +44,10 @@ export default function BoardBlock({ box, row, canResize, preview, actions }) {
     (clashes && t("board.clash")) ||
     (block.claim === "pendingLeave" && t("state.pendingLeave")) ||
     (event && isRequest(event, directory) && t("board.requested"));
-  const times = event?.allDay ? t("board.allDay") : `${timeOf(span.start, zone)}–${timeOf(span.end, zone)}`;
+  const shownTimes = preview || box.width >= ROOM_FOR_TWO_TIMES ? [span.start, span.end] : [span.start];
+  const times = event?.allDay
+    ? t("board.allDay")
+    : shownTimes.map((instant) => timeOf(instant, zone)).join("–");
   const icon =
     (clashes && "warning") ||
     (event?.status === "done" && "checkmark") ||

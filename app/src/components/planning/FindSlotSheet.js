@@ -16,6 +16,7 @@ import Field from "../common/Field";
 import IconRow from "../common/IconRow";
 import NumberField from "../common/NumberField";
 import Sheet from "../common/Sheet";
+import Spinner from "../common/Spinner";
 
 const CREW_SIZES = [1, 2, 3, 4, 5, 6];
 const USUAL_MINUTES = 60;
@@ -107,21 +108,24 @@ export default function FindSlotSheet({ job, onPick, onClose }) {
         </Field>
       ) : null}
       {found?.obstacle ? <Banner tone="warning" text={obstacleText(found.obstacle, t)} /> : null}
-      <Card padded={false}>
-        {found?.slots.map((slot, index) => (
-          <IconRow
-            key={slot.start}
-            icon="time-outline"
-            divider={index > 0}
-            label={formatSpan(slot, zone)}
-            detail={[...slot.assigneeIds, ...slot.resourceIds].map(nameOf).join(", ")}
-            onPress={() => {
-              onClose();
-              onPick(slot);
-            }}
-          />
-        ))}
-      </Card>
+      {found ? null : <Spinner />}
+      {found?.slots.length > 0 ? (
+        <Card padded={false}>
+          {found.slots.map((slot, index) => (
+            <IconRow
+              key={slot.start}
+              icon="time-outline"
+              divider={index > 0}
+              label={formatSpan(slot, zone)}
+              detail={[...slot.assigneeIds, ...slot.resourceIds].map(nameOf).join(", ")}
+              onPress={() => {
+                onClose();
+                onPick(slot);
+              }}
+            />
+          ))}
+        </Card>
+      ) : null}
     </Sheet>
   );
 }

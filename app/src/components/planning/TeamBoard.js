@@ -13,6 +13,7 @@ import { viewChanged } from "../../redux/slice/viewSlice";
 import Chip from "../common/Chip";
 import EmptyState from "../common/EmptyState";
 import PickerSheet from "../common/PickerSheet";
+import Spinner from "../common/Spinner";
 import BoardGrid from "./BoardGrid";
 import JobMenu from "./JobMenu";
 
@@ -65,6 +66,7 @@ export default function TeamBoard({ day }) {
         ) : null}
       </ScrollView>
       <View testID="team-board" style={[styles.fill, styles.board]} onLayout={measure}>
+        {board ? null : <Spinner />}
         {board?.rows.length === 0 ? (
           <EmptyState icon="car-outline" title={t("board.empty")} text={t("board.emptyHint")} />
         ) : null}

@@ -73,5 +73,5 @@ export default function useSlots(job, search) {
     };
     return { slots: slots.map(fieldsOf), obstacle };
   };
-  return useLiveQuery(OCCUPANCY_ENTITIES, read, [search, holders, company], { keepPrevious: true }).data;
+  return useLiveQuery(OCCUPANCY_ENTITIES, read, [search, holders, company]).data;
 }
