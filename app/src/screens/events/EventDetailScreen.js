@@ -7,12 +7,12 @@ import useRecord from "../../hooks/store/useRecord";
 
 export default function EventDetailScreen({ route }) {
   const { t } = useTranslation("events");
-  const { data: event, loading } = useRecord("event", route.params?.id);
+  const { data: event, loading, error } = useRecord("event", route.params?.id);
   if (loading)
     return (
       <Screen back title={t("event")}>
         <Spinner label={t("loading")} />
       </Screen>
     );
-  return event ? <EventDetail event={event} /> : <MissingEvent />;
+  return event ? <EventDetail event={event} /> : <MissingEvent reason={error ? "unreadable" : "gone"} />;
 }

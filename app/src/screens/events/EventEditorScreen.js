@@ -17,7 +17,7 @@ export default function EventEditorScreen({ route }) {
   const { id, prefill, refusalId } = route.params ?? {};
   const [opening, setOpening] = useState({ draftKey: null });
   // It follows no entity: the form stays on the version that it opened on.
-  const { data: start, loading } = useLiveQuery(
+  const { data: start, loading, error } = useLiveQuery(
     [],
     (replica) => editorStart(replica, { id, prefill, refusalId, ...opening }),
     [id, prefill, refusalId, opening],
@@ -29,7 +29,7 @@ export default function EventEditorScreen({ route }) {
         <Spinner label={t("loading")} />
       </Screen>
     );
-  if (!start) return <MissingEvent />;
+  if (!start) return <MissingEvent reason={error ? "unreadable" : "gone"} />;
   if (start.before && !start.refusal && !canEditEvent(user, start.before, directory))
     return <MissingEvent reason="readOnly" />;
   return <EventEditor key={start.draftKey} start={start} onReopen={(draftKey) => setOpening({ draftKey })} />;
