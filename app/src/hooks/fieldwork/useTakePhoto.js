@@ -15,7 +15,8 @@ export default function useTakePhoto(event) {
   async function take() {
     const isAllowed = await mayUseCamera();
     setRefused(!isAllowed);
-    if (!isAllowed) return;
+    // The explanation appears under the button, which can be at the very foot of the screen.
+    if (!isAllowed) return showToast({ text: t("camera.allowFirst"), tone: "warning" });
     // Android may kill the app behind the camera: see PhotoRecovery.
     await replica.setDraft(CAMERA_DRAFT, event);
     const uri = await shoot();
