@@ -20,7 +20,12 @@ test.each([
   [true, BackgroundTaskResult.Success],
   [false, BackgroundTaskResult.Failed],
 ])("it runs the app's own sync loop and reports online: %s", async (online, result) => {
-  const replica = { status: { online: null }, sync: async () => (replica.status = { online }) };
+  const replica = {
+    media: { transfer: jest.fn() },
+    status: { online: null },
+    sync: async () => (replica.status = { online }),
+  };
   getReplica.mockResolvedValue(replica);
   expect(await runTask()).toBe(result);
+  expect(replica.media.transfer).toHaveBeenCalled();
 });
