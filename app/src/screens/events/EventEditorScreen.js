@@ -17,11 +17,16 @@ export default function EventEditorScreen({ route }) {
   const { id, prefill, refusalId } = route.params ?? {};
   const [opening, setOpening] = useState({ draftKey: null });
   // It follows no entity: the form stays on the version that it opened on.
-  const { data: start, loading, error } = useLiveQuery(
-    [],
-    (replica) => editorStart(replica, { id, prefill, refusalId, ...opening }),
-    [id, prefill, refusalId, opening],
-  );
+  const {
+    data: start,
+    loading,
+    error,
+  } = useLiveQuery([], (replica) => editorStart(replica, { id, prefill, refusalId, ...opening }), [
+    id,
+    prefill,
+    refusalId,
+    opening,
+  ]);
 
   if (loading)
     return (
